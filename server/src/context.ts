@@ -1,0 +1,13 @@
+import type { Logger } from "pino";
+import type { Config } from "./core/config";
+import type { Database } from "./core/database/client";
+import type { Realtime } from "./core/realtime/realtime";
+import type { ServerServices } from "./services";
+
+/** The first parameter of every domain function that reads or writes state. */
+export interface AppContext extends ServerServices {
+  config: Config;
+  database: Database;
+  realtime: Realtime;
+  logger: Logger;
+}

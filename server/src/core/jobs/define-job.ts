@@ -1,0 +1,37 @@
+import { sql } from "drizzle-orm";
+import type { z } from "zod";
+import type { AppContext } from "../../context";
+
+/** A job's name and payload. It is separate from the handler, which may enqueue it again. */
+export interface Job<Payload extends z.ZodType = z.ZodType> {
+  name: string;
+  payload: Payload;
+  maxAttempts?: number;
+}
+
+export interface JobHandler<Payload extends z.ZodType = z.ZodType> {
+  job: Job<Payload>;
+  /** A crontab expression in UTC, for a recurring job. */
+  schedule?: string;
+  /** May run more than once for one payload, so it must be idempotent. */
+  handle(context: AppContext, payload: z.output<Payload>): Promise<void>;
+}
+
+export function defineJobHandler<Payload extends z.ZodType>(
+  handler: JobHandler<Payload>,
+): JobHandler {
+  return handler;
+}
+
+/** With a TransactionContext, the job exists only if that transaction commits. */
+export async function enqueueJob<Payload extends z.ZodType>(
+  { database, clock }: AppContext,
+  job: Job<Payload>,
+  payload: z.input<Payload>,
+  runAt: Date = clock.now(),
+): Promise<void> {
+  await database.execute(sql`
+    select 1 from graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, max_attempts => ${job.maxAttempts ?? null}
+    )`);
+}

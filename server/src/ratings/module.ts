@@ -1,0 +1,3 @@
+import type { ApiModule } from "../core/api-module";
+
+export const ratingsModule: ApiModule = {};

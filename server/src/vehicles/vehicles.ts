@@ -1,0 +1,89 @@
+import { and, asc, eq, type SQL } from "drizzle-orm";
+import type { AppContext } from "../context";
+import { getSingleRow } from "../core/database/client";
+import { runInTransaction } from "../core/database/transaction";
+import { ApiError, NotFoundError, ValidationError } from "../core/errors";
+import { lockUser } from "../users/users";
+import type { VehicleInput } from "./schemas";
+import { type VehicleRow, vehicles } from "./tables";
+
+export const MAX_VEHICLE_COUNT = 50;
+
+function matchOwnedVehicle(ownerId: string, vehicleId: string): SQL | undefined {
+  return and(eq(vehicles.ownerId, ownerId), eq(vehicles.id, vehicleId));
+}
+
+/** A model year runs up to one year ahead of the calendar. */
+function assertModelYear({ clock }: AppContext, year: number): void {
+  if (year > clock.now().getUTCFullYear() + 1) throw new ValidationError({ year: "invalid_year" });
+}
+
+export function listVehicles({ database }: AppContext, ownerId: string): Promise<VehicleRow[]> {
+  return database
+    .select()
+    .from(vehicles)
+    .where(eq(vehicles.ownerId, ownerId))
+    .orderBy(asc(vehicles.createdAt), asc(vehicles.id));
+}
+
+export async function getVehicle(
+  { database }: AppContext,
+  ownerId: string,
+  vehicleId: string,
+): Promise<VehicleRow> {
+  const [vehicle] = await database
+    .select()
+    .from(vehicles)
+    .where(matchOwnedVehicle(ownerId, vehicleId));
+  if (!vehicle) throw new NotFoundError("Vehicle", vehicleId);
+  return vehicle;
+}
+
+export async function createVehicle(
+  context: AppContext,
+  ownerId: string,
+  input: VehicleInput,
+): Promise<VehicleRow> {
+  assertModelYear(context, input.year);
+  return runInTransaction(context, async (transaction) => {
+    const { database, clock } = transaction;
+    await lockUser(transaction, ownerId);
+    if ((await database.$count(vehicles, eq(vehicles.ownerId, ownerId))) >= MAX_VEHICLE_COUNT) {
+      throw new ApiError(
+        "vehicle_limit_reached",
+        `A driver can save at most ${MAX_VEHICLE_COUNT} vehicles`,
+      );
+    }
+    return getSingleRow(
+      await database
+        .insert(vehicles)
+        .values({ ...input, ownerId, createdAt: clock.now() })
+        .returning(),
+    );
+  });
+}
+
+export async function updateVehicle(
+  context: AppContext,
+  ownerId: string,
+  vehicleId: string,
+  input: VehicleInput,
+): Promise<VehicleRow> {
+  assertModelYear(context, input.year);
+  const [vehicle] = await context.database
+    .update(vehicles)
+    .set(input)
+    .where(matchOwnedVehicle(ownerId, vehicleId))
+    .returning();
+  if (!vehicle) throw new NotFoundError("Vehicle", vehicleId);
+  return vehicle;
+}
+
+export async function deleteVehicle(
+  { database }: AppContext,
+  ownerId: string,
+  vehicleId: string,
+): Promise<void> {
+  const { rowCount } = await database.delete(vehicles).where(matchOwnedVehicle(ownerId, vehicleId));
+  if (rowCount === 0) throw new NotFoundError("Vehicle", vehicleId);
+}
