@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { coverageRoutes } from "./routes";
 
-export const coverageModule: ApiModule = {};
+export const coverageModule: ApiModule = { routes: coverageRoutes };

@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { geocodingRoutes } from "./routes";
 
-export const geocodingModule: ApiModule = {};
+export const geocodingModule: ApiModule = { routes: geocodingRoutes };

@@ -1,0 +1,60 @@
+import { normalizeName } from "../geodata/normalize-name";
+
+const MAX_TERM_LENGTH = 24;
+
+const EXPANSION_BY_ABBREVIATION = new Map(
+  Object.entries({
+    alm: "almirante",
+    brig: "brigadeiro",
+    cap: "capitao",
+    cel: "coronel",
+    cons: "conselheiro",
+    dep: "deputado",
+    dr: "doutor",
+    dra: "doutora",
+    eng: "engenheiro",
+    gal: "general",
+    gen: "general",
+    gov: "governador",
+    jd: "jardim",
+    mal: "marechal",
+    pq: "parque",
+    pres: "presidente",
+    prof: "professor",
+    profa: "professora",
+    sen: "senador",
+    sra: "senhora",
+    sta: "santa",
+    sto: "santo",
+    visc: "visconde",
+    vl: "vila",
+  }),
+);
+
+/** People omit and confuse these, so "Rua Paulista" finds Avenida Paulista. */
+const STREET_TYPES = new Set(
+  "rua r avenida av avda alameda al rodovia rod estrada estr travessa trav tv praca pca".split(" "),
+);
+const CONNECTIVES = new Set("d de da das do dos e".split(" "));
+
+/** Returns the words that identify a place: "Av. Brig. Faria Lima" → brig, faria, lima. */
+export function extractTerms(text: string): string[] {
+  const words = normalizeName(text)
+    .replace(/\b([a-z]{2})(\d{3})\b/g, "$1 $2")
+    .split(" ")
+    .filter((word) => word !== "")
+    .map((word) => word.slice(0, MAX_TERM_LENGTH));
+  const terms = words.filter(
+    (word, index) => !CONNECTIVES.has(word) && !(index === 0 && STREET_TYPES.has(word)),
+  );
+  return terms.length > 0 ? terms : words;
+}
+
+export function expandAbbreviation(term: string): string {
+  return EXPANSION_BY_ABBREVIATION.get(term) ?? term;
+}
+
+export function startsWithStreetType(text: string): boolean {
+  const [firstWord = "", ...otherWords] = normalizeName(text).split(" ");
+  return otherWords.length > 0 && STREET_TYPES.has(firstWord);
+}
