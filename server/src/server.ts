@@ -1,6 +1,3 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import type { RequestHandler } from "express";
 import type pg from "pg";
 import type { Logger } from "pino";
@@ -10,9 +7,14 @@ import type { AppContext } from "./context";
 import type { Config } from "./core/config";
 import { createDatabase } from "./core/database/client";
 import { createApp } from "./core/http/create-app";
+import { createHttpServer, listenOnPort } from "./core/http/http-server";
+import { createMetrics } from "./core/metrics";
+import { createRateLimiter } from "./core/rate-limits/rate-limiter";
+import { createRealtime } from "./core/realtime/create-realtime";
+import { createPostgresAdapter } from "./core/realtime/postgres-adapter";
 import {
   acceptSocketConnections,
-  createRealtime,
+  MAX_SOCKET_MESSAGE_BYTES,
   type SocketServer,
 } from "./core/realtime/socket-server";
 import type { ServerServices } from "./services";
@@ -29,6 +31,7 @@ export interface ServerOptions {
 export interface RunningServer {
   context: AppContext;
   port: number;
+  /** Disconnects the sockets, whose clients reconnect, and waits for the requests in progress. */
   stop(): Promise<void>;
 }
 
@@ -40,21 +43,33 @@ export async function startServer({
   services,
   middleware = [],
 }: ServerOptions): Promise<RunningServer> {
-  const socketServer: SocketServer = new Server({ transports: ["websocket"], serveClient: false });
+  const postgresAdapter = createPostgresAdapter(config.DATABASE_URL, logger);
+  const socketServer: SocketServer = new Server({
+    adapter: postgresAdapter.adapter,
+    transports: ["websocket"],
+    maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
+    serveClient: false,
+  });
   const context: AppContext = {
     ...services,
     config,
     logger,
     database: createDatabase(pool),
     realtime: createRealtime(socketServer),
+    rateLimiter: createRateLimiter(config, pool),
+    metrics: createMetrics(pool, () => socketServer.engine.clientsCount),
   };
 
-  const httpServer = createServer(createApp(context, api.routes, middleware));
+  const httpServer = createHttpServer(createApp(context, api.routes, middleware));
   acceptSocketConnections(socketServer, context, api.socketHandlers);
   socketServer.attach(httpServer);
-  await once(httpServer.listen(config.PORT), "listening");
 
-  // address() is a string only for a Unix socket.
-  const { port } = httpServer.address() as AddressInfo;
-  return { context, port, stop: () => socketServer.close() };
+  return {
+    context,
+    port: await listenOnPort(httpServer, config.PORT, config.LISTEN_HOST),
+    async stop() {
+      await socketServer.close();
+      await postgresAdapter.close();
+    },
+  };
 }

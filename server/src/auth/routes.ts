@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineRoute, type Route } from "../core/http/define-route";
+import { getClientNetwork } from "../core/rate-limits/client-network";
 import { localeSchema } from "../core/validation/common-schemas";
 import { verificationCodeSchema } from "../core/validation/identifier-schemas";
 import { phoneSchema } from "../core/validation/phone-schema";
@@ -7,7 +8,7 @@ import { userSchema } from "../users/schemas";
 import { changePhone } from "./change-phone";
 import { revokeSession } from "./sessions";
 import { signIn } from "./sign-in";
-import { sendVerificationCode } from "./verification-codes";
+import { sendVerificationCode } from "./send-verification-code";
 
 export const authRoutes: Route[] = [
   defineRoute({
@@ -17,7 +18,10 @@ export const authRoutes: Route[] = [
     path: "/auth/code",
     access: "public",
     body: z.object({ phone: phoneSchema, locale: localeSchema.default("pt-BR") }),
-    handle: ({ context, body }) => sendVerificationCode(context, body.phone, body.locale),
+    handle: ({ context, body, httpRequest }) => {
+      const clientNetwork = getClientNetwork(httpRequest, context.config.TRUSTED_PROXY_COUNT);
+      return sendVerificationCode(context, body, clientNetwork);
+    },
   }),
   defineRoute({
     operationId: "signIn",

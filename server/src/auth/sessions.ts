@@ -1,11 +1,10 @@
-import { and, eq, gt, isNotNull } from "drizzle-orm";
+import { eq, lte, type SQL } from "drizzle-orm";
 import type { AppContext } from "../context";
-import type { Actor } from "../core/access";
 import { addMilliseconds, DAY_MS } from "../core/clock";
 import { generateToken, hashToken } from "../core/hashing";
-import { users } from "../users/tables";
 import { sessions } from "./tables";
 
+/** Counted from the last use. */
 export const SESSION_LIFETIME_MS = 180 * DAY_MS;
 
 /** Returns the new session's token, which is stored only as a hash. */
@@ -22,38 +21,22 @@ export async function createSession(
   return token;
 }
 
-export async function findActorByToken(
-  { database, clock }: AppContext,
-  token: string,
-): Promise<Actor | undefined> {
-  const [actor] = await database
-    .select({
-      userId: users.id,
-      sessionId: sessions.id,
-      role: users.role,
-      isSuspended: isNotNull(users.suspensionReason).mapWith(Boolean),
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, hashToken(token)), gt(sessions.expiresAt, clock.now())));
-  return actor;
-}
-
-export async function revokeSession(
-  { database, realtime }: AppContext,
-  sessionId: string,
-): Promise<void> {
-  await database.delete(sessions).where(eq(sessions.id, sessionId));
-  realtime.disconnectSessions([sessionId]);
-}
-
-export async function revokeUserSessions(
-  { database, realtime }: AppContext,
-  userId: string,
-): Promise<void> {
+async function revokeSessions({ database, realtime }: AppContext, condition: SQL): Promise<void> {
   const revokedSessions = await database
     .delete(sessions)
-    .where(eq(sessions.userId, userId))
-    .returning();
+    .where(condition)
+    .returning({ id: sessions.id });
   realtime.disconnectSessions(revokedSessions.map((session) => session.id));
+}
+
+export function revokeSession(context: AppContext, sessionId: string): Promise<void> {
+  return revokeSessions(context, eq(sessions.id, sessionId));
+}
+
+export function revokeUserSessions(context: AppContext, userId: string): Promise<void> {
+  return revokeSessions(context, eq(sessions.userId, userId));
+}
+
+export function revokeExpiredSessions(context: AppContext): Promise<void> {
+  return revokeSessions(context, lte(sessions.expiresAt, context.clock.now()));
 }

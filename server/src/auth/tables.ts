@@ -20,5 +20,8 @@ export const sessions = pgTable(
     createdAt: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),
   },
-  (table) => [index("sessions_user_index").on(table.userId)],
+  (table) => [
+    index("sessions_user_index").on(table.userId),
+    index("sessions_expiry_index").on(table.expiresAt),
+  ],
 );

@@ -4,54 +4,33 @@ import type { AppContext } from "../context";
 import { addMilliseconds, MINUTE_MS, SECOND_MS } from "../core/clock";
 import { ApiError } from "../core/errors";
 import { hashWithSecret } from "../core/hashing";
-import type { Locale } from "../core/validation/common-schemas";
 import { verificationCodes } from "./tables";
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const RESEND_DELAY_MS = 30 * SECOND_MS;
 export const MAX_ATTEMPT_COUNT = 5;
 
-const SMS_TEMPLATES: Record<Locale, (code: string) => string> = {
-  "pt-BR": (code) => `Pisca: seu código é ${code}. Não o informe a ninguém.`,
-  en: (code) => `Pisca: your code is ${code}. Do not share it with anyone.`,
-};
-
-interface CodeHashes {
-  phoneHash: string;
-  codeHash: string;
-}
-
-function hashPhoneAndCode({ config }: AppContext, phone: string, code: string): CodeHashes {
+function hashPhoneAndCode(
+  { config }: AppContext,
+  phone: string,
+  code: string,
+): { phoneHash: string; codeHash: string } {
   return {
     phoneHash: hashWithSecret(config.HASH_SECRET, phone),
     codeHash: hashWithSecret(config.HASH_SECRET, `${phone}:${code}`),
   };
 }
 
-/** Returns false when no stored code matches both hashes. */
-async function deleteCode(
-  { database }: AppContext,
-  { phoneHash, codeHash }: CodeHashes,
-): Promise<boolean> {
-  const { rowCount } = await database
-    .delete(verificationCodes)
-    .where(
-      and(eq(verificationCodes.phoneHash, phoneHash), eq(verificationCodes.codeHash, codeHash)),
-    );
-  return rowCount === 1;
+/** A code sent at or before the returned time has expired. */
+function getExpiryCutoff({ clock }: AppContext): Date {
+  return addMilliseconds(clock.now(), -CODE_LIFETIME_MS);
 }
 
-export async function sendVerificationCode(
-  context: AppContext,
-  phone: string,
-  locale: Locale,
-): Promise<void> {
+/** Returns a new code for `phone`, which replaces the previous one. */
+export async function createVerificationCode(context: AppContext, phone: string): Promise<string> {
   const code = String(randomInt(1_000_000)).padStart(6, "0");
-  const row = {
-    ...hashPhoneAndCode(context, phone, code),
-    attemptCount: 0,
-    sentAt: context.clock.now(),
-  };
+  const sentAt = context.clock.now();
+  const row = { ...hashPhoneAndCode(context, phone, code), attemptCount: 0, sentAt };
 
   const { rowCount } = await context.database
     .insert(verificationCodes)
@@ -59,7 +38,7 @@ export async function sendVerificationCode(
     .onConflictDoUpdate({
       target: verificationCodes.phoneHash,
       set: row,
-      setWhere: lte(verificationCodes.sentAt, addMilliseconds(row.sentAt, -RESEND_DELAY_MS)),
+      setWhere: lte(verificationCodes.sentAt, addMilliseconds(sentAt, -RESEND_DELAY_MS)),
     });
   if (rowCount === 0) {
     throw new ApiError(
@@ -67,15 +46,22 @@ export async function sendVerificationCode(
       `A code was sent less than ${RESEND_DELAY_MS} ms ago`,
     );
   }
+  return code;
+}
 
-  try {
-    await context.smsSender.send(phone, SMS_TEMPLATES[locale](code));
-  } catch (error) {
-    context.logger.error({ error }, "SMS submission failed");
-    // An undelivered code must not start the resend delay.
-    await deleteCode(context, row);
-    throw new ApiError("sms_unavailable", "The SMS provider did not accept the message");
-  }
+/** Returns false when `code` is not the stored code of `phone`. */
+export async function deleteVerificationCode(
+  context: AppContext,
+  phone: string,
+  code: string,
+): Promise<boolean> {
+  const { phoneHash, codeHash } = hashPhoneAndCode(context, phone, code);
+  const { rowCount } = await context.database
+    .delete(verificationCodes)
+    .where(
+      and(eq(verificationCodes.phoneHash, phoneHash), eq(verificationCodes.codeHash, codeHash)),
+    );
+  return rowCount === 1;
 }
 
 /** Must run outside a transaction, so that a failed attempt stays counted. */
@@ -84,8 +70,7 @@ export async function consumeVerificationCode(
   phone: string,
   code: string,
 ): Promise<void> {
-  const hashes = hashPhoneAndCode(context, phone, code);
-  const earliestSentAt = addMilliseconds(context.clock.now(), -CODE_LIFETIME_MS);
+  const { phoneHash } = hashPhoneAndCode(context, phone, code);
 
   // Counting before comparing gives parallel guesses MAX_ATTEMPT_COUNT attempts in total.
   const [stored] = await context.database
@@ -93,8 +78,8 @@ export async function consumeVerificationCode(
     .set({ attemptCount: sql`${verificationCodes.attemptCount} + 1` })
     .where(
       and(
-        eq(verificationCodes.phoneHash, hashes.phoneHash),
-        gt(verificationCodes.sentAt, earliestSentAt),
+        eq(verificationCodes.phoneHash, phoneHash),
+        gt(verificationCodes.sentAt, getExpiryCutoff(context)),
       ),
     )
     .returning();
@@ -103,6 +88,12 @@ export async function consumeVerificationCode(
   if (stored.attemptCount > MAX_ATTEMPT_COUNT) {
     throw new ApiError("code_attempts_exceeded", `The code allows ${MAX_ATTEMPT_COUNT} attempts`);
   }
-  if (!(await deleteCode(context, hashes)))
-    throw new ApiError("code_incorrect", "The code is incorrect");
+  const isCorrect = await deleteVerificationCode(context, phone, code);
+  if (!isCorrect) throw new ApiError("code_incorrect", "The code is incorrect");
+}
+
+export async function deleteExpiredCodes(context: AppContext): Promise<void> {
+  await context.database
+    .delete(verificationCodes)
+    .where(lte(verificationCodes.sentAt, getExpiryCutoff(context)));
 }

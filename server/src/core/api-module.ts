@@ -1,3 +1,4 @@
+import type { z } from "zod";
 import type { Route } from "./http/define-route";
 import type { JobHandler } from "./jobs/define-job";
 import type { ServerEvent, SocketHandler } from "./realtime/realtime";
@@ -8,6 +9,8 @@ export interface ApiModule {
   serverEvents?: ServerEvent[];
   socketHandlers?: SocketHandler[];
   jobHandlers?: JobHandler[];
+  /** Schemas that the app needs although no route or event refers to them, by component name. */
+  schemas?: Record<string, z.ZodType>;
 }
 
 export function mergeModules(modules: ApiModule[]): Required<ApiModule> {
@@ -16,5 +19,6 @@ export function mergeModules(modules: ApiModule[]): Required<ApiModule> {
     serverEvents: modules.flatMap((module) => module.serverEvents ?? []),
     socketHandlers: modules.flatMap((module) => module.socketHandlers ?? []),
     jobHandlers: modules.flatMap((module) => module.jobHandlers ?? []),
+    schemas: Object.fromEntries(modules.flatMap((module) => Object.entries(module.schemas ?? {}))),
   };
 }

@@ -1,18 +1,39 @@
 import { z } from "zod";
 
-const environmentSchema = z.object({
+export const portSchema = z.coerce.number().int().min(0).max(65535);
+const countSchema = z.coerce.number().int().min(1).max(1_000_000_000);
+
+/** The variables that every entry point needs. docs/operations.md describes them. */
+const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }),
   HASH_SECRET: z.string().min(32),
+  LISTEN_HOST: z.string().optional(),
+  PORT: portSchema.default(3000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+
+  // Carrier NAT puts thousands of subscribers behind one address, so the limits by IP are loose.
+  MAX_CODES_PER_PHONE_PER_HOUR: countSchema.default(6),
+  MAX_CODES_PER_IP_PER_HOUR: countSchema.default(120),
+  MAX_REQUESTS_PER_USER_PER_MINUTE: countSchema.default(600),
+  MAX_REQUESTS_PER_IP_PER_MINUTE: countSchema.default(12_000),
+  MAX_SOCKET_MESSAGES_PER_USER_PER_MINUTE: countSchema.default(120),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+export type Config = z.infer<typeof configSchema>;
 
-/** Validates `environment`. The error message names each invalid variable. */
-export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = environmentSchema.safeParse(environment);
+/** Treats an empty variable as unset. The error message names each invalid variable. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const variables = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = schema.safeParse(Object.fromEntries(variables));
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   return result.data;
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
 }

@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 import { z } from "zod";
+import { isConnectionFailure } from "./database/connection-failure";
 import { ApiError } from "./errors";
 
 // The shape of the errors that Express and its body parser raise for a malformed request.
@@ -18,6 +19,11 @@ export function convertToApiError(error: unknown, logger: Logger): ApiError {
       httpError.status === 413 ? "payload_too_large" : "invalid_input",
       httpError.message,
     );
+  }
+
+  if (isConnectionFailure(error)) {
+    logger.warn({ error }, "Dependency unavailable");
+    return new ApiError("service_unavailable", "The service is temporarily unavailable");
   }
 
   logger.error({ error }, "Unhandled error");

@@ -34,6 +34,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_covered: 422,
   route_too_long: 422,
   code_resend_too_soon: 429,
+  upload_limit_reached: 429,
   rate_limited: 429,
   internal_error: 500,
   sms_unavailable: 503,
@@ -60,6 +61,7 @@ export const FIELD_ERROR_CODES = [
   "invalid_year",
   "invalid_pix_key",
   "pix_key_is_cpf",
+  "pix_key_ambiguous",
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

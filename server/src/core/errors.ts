@@ -52,3 +52,12 @@ export class ValidationError extends ApiError {
     super("invalid_input", `Invalid input (${causes.join(", ")})`, fields);
   }
 }
+
+export class RateLimitError extends ApiError {
+  constructor(
+    limitName: string,
+    readonly retryAfterMs: number,
+  ) {
+    super("rate_limited", `Rate limit ${limitName} exceeded; retry after ${retryAfterMs} ms`);
+  }
+}

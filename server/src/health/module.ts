@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { healthRoutes } from "./routes";
 
-export const healthModule: ApiModule = {};
+export const healthModule: ApiModule = { routes: healthRoutes };

@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { RequestHandler } from "express";
 import { runOnce } from "graphile-worker";
+import type { Logger } from "pino";
 import { developmentEnvironment } from "../../dev/environment";
 import { FakePushSender } from "../../dev/fake-push-sender";
 import { FakeSmsSender } from "../../dev/fake-sms-sender";
@@ -17,10 +18,27 @@ import { startServer } from "../../src/server";
 import { FakeClock } from "./fake-clock";
 import { straightLineRouteCalculator } from "./straight-line-route-calculator";
 
+export interface TestServerOptions {
+  environment?: NodeJS.ProcessEnv;
+  logger?: Logger;
+}
+
+// With batching, runOnce resolves only after it has recorded the outcome of each job.
+const BATCHING_PRESET = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
+
 /** Starts the real server on a free port, with fake senders, a manual clock and no job worker. */
-export async function startTestServer(databaseUrl: string, middleware: RequestHandler[] = []) {
-  const config = parseConfig({ ...developmentEnvironment, DATABASE_URL: databaseUrl, PORT: "0" });
-  const logger = createLogger("error");
+export async function startTestServer(
+  databaseUrl: string,
+  middleware: RequestHandler[] = [],
+  { environment = {}, logger = createLogger("error") }: TestServerOptions = {},
+) {
+  const config = parseConfig({
+    ...developmentEnvironment,
+    DATABASE_URL: databaseUrl,
+    LISTEN_HOST: "127.0.0.1",
+    PORT: "0",
+    ...environment,
+  });
   const pool = createPool({ connectionString: databaseUrl }, logger);
   const storageDirectory = await mkdtemp(join(tmpdir(), "pisca-documents-"));
   const reviewMails: { subject: string; text: string }[] = [];
@@ -39,7 +57,7 @@ export async function startTestServer(databaseUrl: string, middleware: RequestHa
 
   async function runJob(jobId: string) {
     await pool.query("select graphile_worker.reschedule_jobs($1, run_at => now())", [[jobId]]);
-    await runOnce({ ...workerOptions });
+    await runOnce({ ...workerOptions, preset: BATCHING_PRESET });
   }
 
   async function findDueJob(time: Date) {

@@ -3,21 +3,37 @@ import type { PgDatabase } from "drizzle-orm/pg-core";
 import pg from "pg";
 import type { Logger } from "pino";
 
+const CASING = "snake_case";
+
 /** The connection pool or one transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool(options);
-  const logConnectionError = (error: Error): void =>
-    logger.warn({ error }, "Database connection lost");
-  // A checked-out client emits "error" itself; without a listener that terminates the process.
-  pool.on("connect", (client) => client.on("error", logConnectionError));
-  pool.on("error", logConnectionError);
+  // An "error" event without a listener terminates the process. The pool repeats an idle client's.
+  pool.on("connect", (client) =>
+    client.on("error", (error) => logger.warn({ error }, "Database connection lost")),
+  );
+  pool.on("error", () => undefined);
   return pool;
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle({ client: pool, casing: "snake_case" });
+  const database: Database = drizzle({ client: pool, casing: CASING });
+  const databaseByClient = new WeakMap<pg.PoolClient, Database>();
+
+  // Drizzle does not release its client when BEGIN fails, so lost connections would drain the pool.
+  database.transaction = async (operation, config) => {
+    const client = await pool.connect();
+    const clientDatabase = databaseByClient.get(client) ?? drizzle({ client, casing: CASING });
+    databaseByClient.set(client, clientDatabase);
+    try {
+      return await clientDatabase.transaction(operation, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 /** Returns the row of a statement that always yields one, such as INSERT ... RETURNING. */

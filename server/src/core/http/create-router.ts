@@ -1,31 +1,41 @@
 import { promisify } from "node:util";
-import express, { type Request, type RequestHandler, Router } from "express";
-import { findActorByToken } from "../../auth/sessions";
+import { type Request, type RequestHandler, Router } from "express";
+import { type Authenticator, createAuthenticator } from "../../auth/authenticator";
 import type { AppContext } from "../../context";
 import { type Actor, assertAccess } from "../access";
+import { getClientNetwork } from "../rate-limits/client-network";
 import { parseInput } from "../validation/parse-input";
 import type { Route } from "./define-route";
+import { parseJsonBody } from "./json-body";
 
-const parseJsonBody = express.json({ limit: "32kb" });
-
+/** Applies the rate limits and the route's access rule, before any of the body is read. */
 async function authorizeRequest(
-  context: AppContext,
+  { config, rateLimiter }: AppContext,
+  authenticate: Authenticator,
   route: Route,
   request: Request,
 ): Promise<Actor | undefined> {
+  await rateLimiter.consume("requestsPerIp", getClientNetwork(request, config.TRUSTED_PROXY_COUNT));
   if (route.access === "public") return undefined;
 
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const actor = token ? await findActorByToken(context, token) : undefined;
+  const actor = token ? await authenticate(token) : undefined;
   assertAccess(actor, route.access);
+
+  await rateLimiter.consume("requestsPerUser", actor.userId);
   return actor;
 }
 
-function createRouteHandler(context: AppContext, route: Route): RequestHandler {
+function createRouteHandler(
+  serverContext: AppContext,
+  authenticate: Authenticator,
+  route: Route,
+): RequestHandler {
   const parseBody = promisify(route.bodyParser?.middleware ?? parseJsonBody);
 
   return async (httpRequest, httpResponse) => {
-    const actor = await authorizeRequest(context, route, httpRequest);
+    const context = { ...serverContext, logger: httpResponse.locals.logger };
+    const actor = await authorizeRequest(context, authenticate, route, httpRequest);
     if (route.body) await parseBody(httpRequest, httpResponse);
 
     const result = await route.handle({
@@ -51,11 +61,12 @@ function createRouteHandler(context: AppContext, route: Route): RequestHandler {
 }
 
 export function createRouter(context: AppContext, routes: Route[]): Router {
+  const authenticate = createAuthenticator(context);
   const router = Router();
   for (const route of routes) {
     router[route.method](
       route.path.replace(/\{(\w+)\}/g, ":$1"),
-      createRouteHandler(context, route),
+      createRouteHandler(context, authenticate, route),
     );
   }
   return router;

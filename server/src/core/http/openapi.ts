@@ -73,6 +73,7 @@ export function createOpenApiDocument(api: Required<ApiModule>): object {
       components: {
         securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
         schemas: {
+          ...api.schemas,
           ServerEvents: describeEvents(api.serverEvents).meta({ unusedIO: "output" }),
           ClientEvents: describeEvents(api.socketHandlers).meta({ unusedIO: "input" }),
         },

@@ -13,7 +13,7 @@ export interface JobHandler<Payload extends z.ZodType = z.ZodType> {
   job: Job<Payload>;
   /** A crontab expression in UTC, for a recurring job. */
   schedule?: string;
-  /** May run more than once for one payload, so it must be idempotent. */
+  /** Must be idempotent: it runs again after a failure, a crash or JOB_LOCK_TIMEOUT_SECONDS. */
   handle(context: AppContext, payload: z.output<Payload>): Promise<void>;
 }
 

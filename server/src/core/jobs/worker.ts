@@ -1,10 +1,30 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from "graphile-worker";
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
 import type pg from "pg";
 import type { AppContext } from "../../context";
+import { isConnectionFailure } from "../database/connection-failure";
+import { serializeError } from "../logger";
 import type { JobHandler } from "./define-job";
+import { unlockAbandonedJobs } from "./unlock-abandoned-jobs";
 
 const POLL_INTERVAL_MS = 500;
-const CONCURRENCY = 4;
+const UNLOCK_INTERVAL_MS = 5000;
+const CONCURRENCY = 8;
+
+function createTask(context: AppContext, handler: JobHandler): Task {
+  const { name } = handler.job;
+  return async (payload, { job }) => {
+    const logger = context.logger.child({ jobName: name, jobId: job.id });
+    try {
+      await handler.handle({ ...context, logger }, handler.job.payload.parse(payload));
+      context.metrics.jobCount.inc({ name, outcome: "success" });
+    } catch (error) {
+      context.metrics.jobCount.inc({ name, outcome: "failure" });
+      logger.error({ error, attemptCount: job.attempts }, "Job failed");
+      // graphile-worker stores the message, and the original can hold query parameters.
+      throw new Error(serializeError(error).message);
+    }
+  };
+}
 
 export function createWorkerOptions(
   context: AppContext,
@@ -14,22 +34,27 @@ export function createWorkerOptions(
   return {
     pgPool: pool,
     noHandleSignals: true,
-    // graphile-worker's own messages quote error text, which can hold query parameters.
-    logger: new Logger(() => () => undefined),
+    logger: new Logger(() => (_level, message) => context.logger.debug(message)),
     taskList: Object.fromEntries(
-      handlers.map((handler) => [
-        handler.job.name,
-        (payload: unknown) => handler.handle(context, handler.job.payload.parse(payload)),
-      ]),
+      handlers.map((handler) => [handler.job.name, createTask(context, handler)]),
     ),
   };
 }
 
+/** Runs due and recurring jobs. `stop` waits for the jobs in progress. */
 export async function startWorker(
   context: AppContext,
   pool: pg.Pool,
   handlers: JobHandler[],
-): Promise<Runner> {
+): Promise<{ stop(): Promise<void> }> {
+  function logConnectionFailure(error: unknown): void {
+    if (!isConnectionFailure(error)) throw error;
+    context.logger.warn({ error }, "Job queue unavailable");
+  }
+  // graphile-worker 0.17 does not await the query that records a job's outcome, so a lost
+  // connection would terminate the process. The job stays locked, and is unlocked below.
+  process.on("unhandledRejection", logConnectionFailure);
+
   const runner = await run({
     ...createWorkerOptions(context, pool, handlers),
     concurrency: CONCURRENCY,
@@ -40,8 +65,16 @@ export async function startWorker(
       ),
     ),
   });
-  runner.events.on("job:error", ({ job, error }) => {
-    context.logger.error({ error, jobName: job.task_identifier, jobId: job.id }, "Job failed");
-  });
-  return runner;
+  const unlockTimer = setInterval(
+    () => unlockAbandonedJobs(context.database).catch(logConnectionFailure),
+    UNLOCK_INTERVAL_MS,
+  );
+
+  return {
+    async stop() {
+      clearInterval(unlockTimer);
+      await runner.stop();
+      process.off("unhandledRejection", logConnectionFailure);
+    },
+  };
 }

@@ -1,11 +1,15 @@
 import type { DefaultEventsMap, Server, Socket } from "socket.io";
-import { findActorByToken } from "../../auth/sessions";
+import { type Authenticator, createAuthenticator } from "../../auth/authenticator";
 import type { AppContext } from "../../context";
 import { type Actor, assertAccess } from "../access";
 import { convertToApiError } from "../convert-to-api-error";
 import type { ErrorBody } from "../errors";
+import { getClientNetwork } from "../rate-limits/client-network";
 import { parseInput } from "../validation/parse-input";
-import type { Realtime, SocketHandler } from "./realtime";
+import type { SocketHandler } from "./realtime";
+
+/** A larger message closes the connection. */
+export const MAX_SOCKET_MESSAGE_BYTES = 4 * 1024;
 
 export type SocketServer = Server<
   DefaultEventsMap,
@@ -14,23 +18,18 @@ export type SocketServer = Server<
   { actor: Actor }
 >;
 
-/** Rooms are named by user id and by session id. An empty room list would address every socket. */
-export function createRealtime(socketServer: SocketServer): Realtime {
-  return {
-    emit(userIds, event, payload) {
-      if (userIds.length > 0)
-        socketServer.to(userIds).emit(event.name, event.payload.parse(payload));
-    },
-    disconnectSessions(sessionIds) {
-      if (sessionIds.length > 0) socketServer.in(sessionIds).disconnectSockets(true);
-    },
-  };
-}
+async function authorizeConnection(
+  { config, rateLimiter }: AppContext,
+  authenticate: Authenticator,
+  socket: Socket,
+): Promise<Actor> {
+  const clientNetwork = getClientNetwork(socket.request, config.TRUSTED_PROXY_COUNT);
+  await rateLimiter.consume("requestsPerIp", clientNetwork);
 
-async function authenticateSocket(context: AppContext, socket: Socket): Promise<Actor> {
   const token: unknown = socket.handshake.auth.token;
-  const actor = typeof token === "string" ? await findActorByToken(context, token) : undefined;
+  const actor = typeof token === "string" ? await authenticate(token) : undefined;
   assertAccess(actor, { roles: "any", allowsSuspended: true });
+  await rateLimiter.consume("requestsPerUser", actor.userId);
   return actor;
 }
 
@@ -41,6 +40,7 @@ async function runHandler(
   payload: unknown,
 ): Promise<{ error: ErrorBody | null }> {
   try {
+    await context.rateLimiter.consume("socketMessagesPerUser", actor.userId);
     assertAccess(actor, handler.access);
     await handler.handle({ context, actor, payload: parseInput(handler.payload, payload) });
     return { error: null };
@@ -49,13 +49,15 @@ async function runHandler(
   }
 }
 
+/** A refused client receives `connect_error` with an error code as its message. */
 export function acceptSocketConnections(
   socketServer: SocketServer,
   context: AppContext,
   handlers: SocketHandler[],
 ): void {
+  const authenticate = createAuthenticator(context);
   socketServer.use((socket, next) => {
-    authenticateSocket(context, socket).then(
+    authorizeConnection(context, authenticate, socket).then(
       (actor) => {
         socket.data.actor = actor;
         next();
