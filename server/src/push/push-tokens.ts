@@ -1,0 +1,47 @@
+import { and, eq, gt, inArray } from "drizzle-orm";
+import { sessions } from "../auth/tables";
+import type { AppContext } from "../context";
+import { runInTransaction } from "../core/database/transaction";
+import { ApiError } from "../core/errors";
+import type { Locale } from "../core/validation/common-schemas";
+import { users } from "../users/tables";
+import type { PushTokenInput } from "./schemas";
+import { pushTokens } from "./tables";
+
+interface PushRecipient extends PushTokenInput {
+  locale: Locale;
+}
+
+/** Replaces the session's token. A token of another session moves here: the phone changed users. */
+export function savePushToken(
+  context: AppContext,
+  sessionId: string,
+  input: PushTokenInput,
+): Promise<void> {
+  return runInTransaction(context, async ({ database }) => {
+    const [session] = await database
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for("no key update");
+    if (!session) throw new ApiError("unauthenticated", `Session ${sessionId} is revoked`);
+
+    await database.delete(pushTokens).where(eq(pushTokens.sessionId, sessionId));
+    await database
+      .insert(pushTokens)
+      .values({ ...input, sessionId })
+      .onConflictDoUpdate({ target: pushTokens.token, set: { ...input, sessionId } });
+  });
+}
+
+export function listPushRecipients(
+  { database, clock }: AppContext,
+  userIds: string[],
+): Promise<PushRecipient[]> {
+  return database
+    .select({ token: pushTokens.token, platform: pushTokens.platform, locale: users.locale })
+    .from(pushTokens)
+    .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, clock.now())));
+}
