@@ -1,12 +1,14 @@
 import { z } from "zod";
 
+export const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/ });
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 export const portSchema = z.coerce.number().int().min(0).max(65535);
 const countSchema = z.coerce.number().int().min(1).max(1_000_000_000);
 
-/** The variables that every entry point needs. docs/operations.md describes them. */
-const configSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+/** The variables that the production, development and test servers share. docs/operations.md describes them. */
+export const configSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  PUBLIC_URL: httpUrlSchema,
   HASH_SECRET: z.string().min(32),
   LISTEN_HOST: z.string().optional(),
   PORT: portSchema.default(3000),

@@ -1,0 +1,64 @@
+import { resolve } from "node:path";
+import { Router } from "express";
+import pretty from "pino-pretty";
+import { api } from "../src/api";
+import { systemClock } from "../src/core/clock";
+import { exitWithError } from "../src/core/command";
+import { type Config, parseConfig } from "../src/core/config";
+import { createDatabase, createPool } from "../src/core/database/client";
+import { ApiError } from "../src/core/errors";
+import { startWorker } from "../src/core/jobs/worker";
+import { createLogger } from "../src/core/logger";
+import { createDiskDocumentStore } from "../src/documents/disk-document-store";
+import { prepareDatabase } from "../src/prepare-database";
+import { startServer } from "../src/server";
+import { straightLineRouteCalculator } from "../test/support/straight-line-route-calculator";
+import { createDatabaseIfMissing } from "./database-administration";
+import { developmentEnvironment } from "./environment";
+import { FakePushSender } from "./fake-push-sender";
+import { FakeSmsSender } from "./fake-sms-sender";
+import { getLanAddress } from "./lan-address";
+import { createMapRouter } from "./map-router";
+import { previewMiddleware } from "./preview-middleware";
+import { createSmsRouter } from "./sms-router";
+
+function loadDevelopmentConfig(): Config {
+  // A line for each request would scroll Expo's QR code off the shared terminal.
+  const config = parseConfig({ LOG_LEVEL: "warn", ...developmentEnvironment });
+  return {
+    ...config,
+    PUBLIC_URL: process.env.PUBLIC_URL || `http://${getLanAddress()}:${config.PORT}`,
+  };
+}
+
+async function startDevelopmentServer(): Promise<void> {
+  const config = loadDevelopmentConfig();
+  const logger = createLogger(config.LOG_LEVEL, pretty({ ignore: "pid,hostname" }));
+  await createDatabaseIfMissing(config.DATABASE_URL);
+  const pool = createPool({ connectionString: config.DATABASE_URL }, logger);
+  await prepareDatabase(pool);
+
+  const services = {
+    clock: systemClock,
+    smsSender: new FakeSmsSender((phone, text) => console.log(`SMS to ${phone}: ${text}`)),
+    pushSender: new FakePushSender(),
+    documentStore: createDiskDocumentStore(resolve("storage")),
+    routeCalculator: straightLineRouteCalculator,
+  };
+  let isSeeded = false;
+  const middleware = [
+    ...previewMiddleware,
+    Router().use((_request, _response, next) =>
+      next(isSeeded ? undefined : new ApiError("service_unavailable", "The seed is running")),
+    ),
+    createSmsRouter(services.smsSender),
+    createMapRouter(createDatabase(pool)),
+  ];
+  const server = await startServer({ config, logger, pool, services, middleware });
+  await startWorker(server.context, pool, api.jobHandlers);
+  isSeeded = true;
+
+  console.log(`Pisca server: ${config.PUBLIC_URL}`);
+}
+
+await startDevelopmentServer().catch(exitWithError);
