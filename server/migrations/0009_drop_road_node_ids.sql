@@ -1,0 +1,1 @@
+ALTER TABLE "roads" DROP COLUMN "node_ids";
