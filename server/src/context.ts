@@ -1,6 +1,8 @@
 import type { Logger } from "pino";
 import type { Config } from "./core/config";
 import type { Database } from "./core/database/client";
+import type { Metrics } from "./core/metrics";
+import type { RateLimiter } from "./core/rate-limits/rate-limiter";
 import type { Realtime } from "./core/realtime/realtime";
 import type { ServerServices } from "./services";
 
@@ -10,4 +12,6 @@ export interface AppContext extends ServerServices {
   database: Database;
   realtime: Realtime;
   logger: Logger;
+  rateLimiter: RateLimiter;
+  metrics: Metrics;
 }

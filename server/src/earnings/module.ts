@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { earningsRoutes } from "./routes";
 
-export const earningsModule: ApiModule = {};
+export const earningsModule: ApiModule = { routes: earningsRoutes };

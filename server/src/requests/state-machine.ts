@@ -1,4 +1,4 @@
-import type { Role } from "../core/access";
+import { z } from "zod";
 
 export const REQUEST_STATUSES = [
   "searching",
@@ -11,13 +11,12 @@ export const REQUEST_STATUSES = [
   "expired",
 ] as const;
 
-export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+export const requestStatusSchema = z.enum(REQUEST_STATUSES).meta({ id: "RequestStatus" });
+export type RequestStatus = z.infer<typeof requestStatusSchema>;
 
 /** The statuses in which a professional is hired and has not finished. */
 export const ACTIVE_JOB_STATUSES: RequestStatus[] = ["hired", "en_route", "arrived", "in_service"];
 export const ACTIVE_REQUEST_STATUSES: RequestStatus[] = ["searching", ...ACTIVE_JOB_STATUSES];
-
-export type TransitionActorRole = Role | "system";
 
 interface Transition {
   from: RequestStatus[];

@@ -143,3 +143,5 @@ export const towRoutes = pgTable("tow_routes", {
   /** Drawn between the snapped points, for professionals who are not hired. */
   approximateGeometry: jsonb().$type<RoadRoute["geometry"]>().notNull(),
 });
+
+export type TowRouteRow = typeof towRoutes.$inferSelect;

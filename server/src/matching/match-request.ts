@@ -1,0 +1,74 @@
+import { eq } from "drizzle-orm";
+import type { AppContext } from "../context";
+import { runInTransaction } from "../core/database/transaction";
+import { assertUnerased, type UnerasedRequest } from "../requests/find-requests";
+import { lockRequest } from "../requests/locking";
+import { type RequestRow, type TowRouteRow, towRoutes } from "../requests/tables";
+import { MAX_INVITATIONS_PER_SEARCH, selectCandidates } from "./candidates";
+import { type InvitationWithOffer, listCurrentInvitations, listInvitations } from "./invitations";
+import { inviteProfessionals, type Match } from "./invite-professionals";
+import type { Candidate } from "./nearest-professionals";
+import { calculatePrice, qualifiesForInstantQuote } from "./quotes";
+import { isSearchOpen } from "./search";
+
+async function findTowRoute(
+  { database }: AppContext,
+  requestId: string,
+): Promise<TowRouteRow | null> {
+  const [row] = await database.select().from(towRoutes).where(eq(towRoutes.requestId, requestId));
+  return row ?? null;
+}
+
+async function buildMatches(
+  { routeCalculator }: AppContext,
+  request: UnerasedRequest,
+  history: InvitationWithOffer[],
+  candidates: Candidate[],
+): Promise<Match[]> {
+  const positions = candidates.map((candidate) => candidate.position);
+  const distancesKm = await routeCalculator.calculateApproachDistancesKm(positions, request.pickup);
+
+  return candidates.map(({ profile, rates }, index) => {
+    const distanceKm = distancesKm[index];
+    if (distanceKm === undefined) throw new Error(`No approach distance for origin ${index}`);
+
+    // An offer reopens at the rates with which it was first sent.
+    const earlier = history.find(({ offer }) => offer?.professionalId === profile.userId);
+    const price = calculatePrice(
+      earlier?.invitation ?? rates,
+      request.vehicle.class,
+      request.routeKm,
+    );
+    if (earlier) return { profile, price, distanceKm, automaticOffer: "reopened" };
+
+    const isInstant = qualifiesForInstantQuote(profile, request, distanceKm);
+    return { profile, price, distanceKm, automaticOffer: isInstant ? "instant" : null };
+  });
+}
+
+/** Notifies eligible professionals until the current search of `request` has reached its limit. */
+export async function matchRequest(context: AppContext, request: RequestRow): Promise<void> {
+  assertUnerased(request);
+  const history = await listInvitations(context, request.id);
+  const notifiedCount = history.filter(
+    ({ invitation }) => invitation.searchNumber === request.searchNumber,
+  ).length;
+  const limit = MAX_INVITATIONS_PER_SEARCH - notifiedCount;
+  const candidates = await selectCandidates(context, request, history, limit);
+  if (candidates.length === 0) return;
+
+  const [towRoute, matches] = await Promise.all([
+    findTowRoute(context, request.id),
+    buildMatches(context, request, history, candidates),
+  ]);
+
+  // Routing ran without a lock, so a transition or another match may have committed meanwhile.
+  await runInTransaction(context, async (transaction) => {
+    const { version } = await lockRequest(transaction, request.id);
+    const currentInvitations = await listCurrentInvitations(transaction, request);
+    const isUnchanged = version === request.version && currentInvitations.length === notifiedCount;
+    if (isUnchanged && isSearchOpen(request, transaction.clock.now())) {
+      await inviteProfessionals(transaction, { request, towRoute }, matches);
+    }
+  });
+}

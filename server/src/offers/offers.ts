@@ -1,0 +1,104 @@
+import { and, asc, eq, sql } from "drizzle-orm";
+import type { AppContext } from "../context";
+import type { TransactionContext } from "../core/database/transaction";
+import { listCurrentInvitations } from "../matching/invitations";
+import { calculateEtaMinutes } from "../matching/quotes";
+import type { InvitationRow } from "../matching/tables";
+import { type ProfessionalProfileRow, professionalProfiles } from "../professionals/tables";
+import { enqueuePush } from "../push/enqueue-push";
+import { getPartyRequest } from "../requests/find-requests";
+import type { RequestRow } from "../requests/tables";
+import { offerNewEvent } from "./events";
+import type { Offer, OfferList } from "./schemas";
+import { type OfferRow, offers } from "./tables";
+
+export interface OfferDraft {
+  invitation: InvitationRow;
+  profile: ProfessionalProfileRow;
+  isInstant: boolean;
+}
+
+async function listOpenOffers({ database }: AppContext, requestId: string): Promise<Offer[]> {
+  const { userId, legalName, truckType, ratingAverage, ratingCount } = professionalProfiles;
+  const rows = await database
+    .select({
+      offer: offers,
+      professional: { id: userId, legalName, truckType, ratingAverage, ratingCount },
+    })
+    .from(offers)
+    .innerJoin(professionalProfiles, eq(userId, offers.professionalId))
+    .where(and(eq(offers.requestId, requestId), eq(offers.status, "open")))
+    .orderBy(asc(offers.createdAt), asc(offers.id));
+  return rows.map(({ offer, professional }) => ({ ...offer, professional }));
+}
+
+export async function getOfferList(
+  context: AppContext,
+  driverId: string,
+  requestId: string,
+): Promise<OfferList> {
+  const request = await getPartyRequest(context, driverId, requestId);
+  const [items, invitations] = await Promise.all([
+    listOpenOffers(context, requestId),
+    listCurrentInvitations(context, request),
+  ]);
+  return {
+    items,
+    nextCursor: null,
+    notifiedCount: invitations.length,
+    answeredCount: invitations.filter((invitation) => invitation.status !== "pending").length,
+  };
+}
+
+/** A closed offer reopens with a new ETA and keeps its id and price. */
+function upsertOffers(
+  { database, clock }: TransactionContext,
+  drafts: OfferDraft[],
+): Promise<OfferRow[]> {
+  const values = drafts.map(({ invitation, profile, isInstant }) => ({
+    requestId: invitation.requestId,
+    professionalId: invitation.professionalId,
+    status: "open" as const,
+    priceCents: invitation.priceCents,
+    distanceKm: invitation.distanceKm,
+    etaMin: calculateEtaMinutes(invitation.distanceKm),
+    acceptsCard: profile.acceptsCard,
+    acceptsPix: profile.pixKey !== null,
+    isInstant,
+    createdAt: clock.now(),
+  }));
+  return database
+    .insert(offers)
+    .values(values)
+    .onConflictDoUpdate({
+      target: [offers.requestId, offers.professionalId],
+      set: { status: "open", distanceKm: sql`excluded.distance_km`, etaMin: sql`excluded.eta_min` },
+    })
+    .returning();
+}
+
+/** Opens an offer for each draft and tells the driver. The caller locks the professionals. */
+export async function openOffers(
+  transaction: TransactionContext,
+  request: RequestRow,
+  drafts: OfferDraft[],
+): Promise<OfferRow[]> {
+  if (drafts.length === 0) return [];
+  const rows = await upsertOffers(transaction, drafts);
+
+  const allOffers = await listOpenOffers(transaction, request.id);
+  const newOffers = allOffers.filter((offer) => rows.some((row) => row.id === offer.id));
+  for (const offer of newOffers)
+    transaction.realtime.emit([request.driverId], offerNewEvent, offer);
+
+  const [firstOffer] = newOffers;
+  if (firstOffer && newOffers.length === allOffers.length) {
+    await enqueuePush(transaction, [request.driverId], {
+      kind: "first_offer",
+      requestId: request.id,
+      priceCents: firstOffer.priceCents,
+      etaMin: firstOffer.etaMin,
+    });
+  }
+  return rows;
+}

@@ -1,0 +1,60 @@
+import { and, eq, or } from "drizzle-orm";
+import type { AppContext } from "../context";
+import { ApiError, NotFoundError } from "../core/errors";
+import type { VehicleSnapshot } from "../vehicles/schemas";
+import type { RequestLocation } from "./locations";
+import { isActiveJob, isActiveRequest, type RequestRow, requests } from "./tables";
+
+/** A request whose driver still has an account, as the driver of every active request does. */
+export type UnerasedRequest = RequestRow & { vehicle: VehicleSnapshot; pickup: RequestLocation };
+
+export function assertUnerased(request: RequestRow): asserts request is UnerasedRequest {
+  if (!request.vehicle || !request.pickup) throw new NotFoundError("Request", request.id);
+}
+
+/** The parties of a request are its driver and its hired professional. */
+export function listPartyIds({ driverId, professionalId }: RequestRow): string[] {
+  return professionalId ? [driverId, professionalId] : [driverId];
+}
+
+export function assertRequestParty(request: RequestRow, userId: string): void {
+  if (!listPartyIds(request).includes(userId)) throw new NotFoundError("Request", request.id);
+}
+
+export async function getRequest({ database }: AppContext, requestId: string): Promise<RequestRow> {
+  const [request] = await database.select().from(requests).where(eq(requests.id, requestId));
+  if (!request) throw new NotFoundError("Request", requestId);
+  return request;
+}
+
+export async function getPartyRequest(
+  context: AppContext,
+  userId: string,
+  requestId: string,
+): Promise<RequestRow> {
+  const request = await getRequest(context, requestId);
+  assertRequestParty(request, userId);
+  return request;
+}
+
+/** Finds a driver's active request or a professional's active job. */
+export async function findActiveRequest(
+  { database }: AppContext,
+  userId: string,
+): Promise<RequestRow | undefined> {
+  const [request] = await database
+    .select()
+    .from(requests)
+    .where(
+      or(
+        and(eq(requests.driverId, userId), isActiveRequest),
+        and(eq(requests.professionalId, userId), isActiveJob),
+      ),
+    );
+  return request;
+}
+
+export async function assertNoActiveRequest(context: AppContext, driverId: string): Promise<void> {
+  const request = await findActiveRequest(context, driverId);
+  if (request) throw new ApiError("active_request_exists", `Request ${request.id} is still active`);
+}
