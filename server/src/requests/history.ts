@@ -11,7 +11,7 @@ import { buildRating } from "../ratings/save-rating";
 import { ratings } from "../ratings/tables";
 import type { RequestLocation } from "./locations";
 import type { RequestSummary } from "./schemas";
-import { isActiveJob, requests } from "./tables";
+import { isActiveJob, type RequestRow, requests } from "./tables";
 
 const MAX_RECENT_DROPOFF_COUNT = 5;
 const SCANNED_TOW_COUNT = 50;
