@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { reportRoutes } from "./routes";
 
-export const reportsModule: ApiModule = {};
+export const reportsModule: ApiModule = { routes: reportRoutes };

@@ -30,7 +30,8 @@ interface ReviewActionInput {
   reviewerId: string;
   kind: ReviewActionRow["kind"];
   subject: ReviewSubject;
-  reason?: string | null;
+  requestId?: string;
+  reason?: string;
 }
 
 export function matchReviewSubject({ type, id }: ReviewSubject): SQL | undefined {
@@ -41,14 +42,12 @@ export async function recordReviewAction(
   { database, clock }: TransactionContext,
   { subject, ...action }: ReviewActionInput,
 ): Promise<void> {
-  await database
-    .insert(reviewActions)
-    .values({
-      ...action,
-      subjectType: subject.type,
-      subjectId: subject.id,
-      createdAt: clock.now(),
-    });
+  await database.insert(reviewActions).values({
+    ...action,
+    subjectType: subject.type,
+    subjectId: subject.id,
+    createdAt: clock.now(),
+  });
 }
 
 /** The latest actions on any of `subjects`, newest first. */

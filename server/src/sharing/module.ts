@@ -1,3 +1,4 @@
 import type { ApiModule } from "../core/api-module";
+import { sharingRoutes } from "./routes";
 
-export const sharingModule: ApiModule = {};
+export const sharingModule: ApiModule = { routes: sharingRoutes };

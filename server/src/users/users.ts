@@ -1,8 +1,8 @@
-import { eq } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { getSingleRow } from "../core/database/client";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
-import { ApiError, ValidationError } from "../core/errors";
+import { ApiError, NotFoundError, ValidationError } from "../core/errors";
 import type { Locale } from "../core/validation/common-schemas";
 import type { ProfileInput } from "./schemas";
 import { type UserRow, users } from "./tables";
@@ -20,6 +20,20 @@ export async function lockUser({ database }: TransactionContext, userId: string)
     await database.select().from(users).where(eq(users.id, userId)).for("no key update"),
   );
   if (user.deletionRequestedAt) throw new ApiError("unauthenticated", `User ${userId} is deleted`);
+  return user;
+}
+
+/** Takes the same lock as lockUser on another user's account. Throws `not_found` when it is deleted. */
+export async function lockExistingUser(
+  { database }: TransactionContext,
+  userId: string,
+): Promise<UserRow> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
+    .for("no key update");
+  if (!user) throw new NotFoundError("User", userId);
   return user;
 }
 
