@@ -11,8 +11,8 @@ import { startWorker } from "../src/core/jobs/worker";
 import { createLogger } from "../src/core/logger";
 import { createDiskDocumentStore } from "../src/documents/disk-document-store";
 import { prepareDatabase } from "../src/prepare-database";
+import { startRouteCalculator } from "../src/routing/start-route-calculator";
 import { startServer } from "../src/server";
-import { straightLineRouteCalculator } from "../test/support/straight-line-route-calculator";
 import { createDatabaseIfMissing } from "./database-administration";
 import { developmentEnvironment } from "./environment";
 import { FakePushSender } from "./fake-push-sender";
@@ -20,6 +20,7 @@ import { FakeSmsSender } from "./fake-sms-sender";
 import { getLanAddress } from "./lan-address";
 import { createMapRouter } from "./map-router";
 import { previewMiddleware } from "./preview-middleware";
+import { ROUTE_WORKER_URL } from "./route-worker-url";
 import { createSmsRouter } from "./sms-router";
 
 function loadDevelopmentConfig(): Config {
@@ -43,7 +44,12 @@ async function startDevelopmentServer(): Promise<void> {
     smsSender: new FakeSmsSender((phone, text) => console.log(`SMS to ${phone}: ${text}`)),
     pushSender: new FakePushSender(),
     documentStore: createDiskDocumentStore(resolve("storage")),
-    routeCalculator: straightLineRouteCalculator,
+    routeCalculator: await startRouteCalculator({
+      pool,
+      logger,
+      databaseUrl: config.DATABASE_URL,
+      workerUrl: ROUTE_WORKER_URL,
+    }),
   };
   let isSeeded = false;
   const middleware = [

@@ -32,8 +32,21 @@ const EXPANSION_BY_ABBREVIATION = new Map(
 );
 
 /** People omit and confuse these, so "Rua Paulista" finds Avenida Paulista. */
-const STREET_TYPES = new Set(
-  "rua r avenida av avda alameda al rodovia rod estrada estr travessa trav tv praca pca".split(" "),
+const ABBREVIATIONS_BY_STREET_TYPE = {
+  alameda: ["al"],
+  avenida: ["av", "avda"],
+  estrada: ["est", "estr"],
+  largo: ["lg", "lgo"],
+  praca: ["pc", "pca"],
+  rodovia: ["rod"],
+  rua: ["r"],
+  travessa: ["tv", "trav"],
+  viaduto: ["vd"],
+};
+const STREET_TYPE_BY_SPELLING = new Map(
+  Object.entries(ABBREVIATIONS_BY_STREET_TYPE).flatMap(([type, abbreviations]) =>
+    [type, ...abbreviations].map((spelling) => [spelling, type]),
+  ),
 );
 const CONNECTIVES = new Set("d de da das do dos e".split(" "));
 
@@ -45,7 +58,7 @@ export function extractTerms(text: string): string[] {
     .filter((word) => word !== "")
     .map((word) => word.slice(0, MAX_TERM_LENGTH));
   const terms = words.filter(
-    (word, index) => !CONNECTIVES.has(word) && !(index === 0 && STREET_TYPES.has(word)),
+    (word, index) => !CONNECTIVES.has(word) && !(index === 0 && STREET_TYPE_BY_SPELLING.has(word)),
   );
   return terms.length > 0 ? terms : words;
 }
@@ -54,7 +67,12 @@ export function expandAbbreviation(term: string): string {
   return EXPANSION_BY_ABBREVIATION.get(term) ?? term;
 }
 
-export function startsWithStreetType(text: string): boolean {
-  const [firstWord = "", ...otherWords] = normalizeName(text).split(" ");
-  return otherWords.length > 0 && STREET_TYPES.has(firstWord);
+export function extractExpandedTerms(text: string): string[] {
+  return extractTerms(text).map(expandAbbreviation);
+}
+
+/** "Av. Paulista" → avenida. */
+export function findStreetType(text: string): string | undefined {
+  const [firstWord = ""] = normalizeName(text).split(" ");
+  return STREET_TYPE_BY_SPELLING.get(firstWord);
 }

@@ -1,0 +1,22 @@
+import Flatbush from "flatbush";
+import type { Coordinates } from "../../core/coordinates";
+import { LONGITUDE_SCALE } from "./plane";
+
+const KM_PER_DEGREE = 111.2;
+
+/** An R-tree of one or more points. */
+export class PointIndex<Point extends Coordinates> {
+  private readonly tree: Flatbush;
+
+  constructor(private readonly points: Point[]) {
+    this.tree = new Flatbush(points.length);
+    for (const { lat, lng } of points) this.tree.add(lng * LONGITUDE_SCALE, lat);
+    this.tree.finish();
+  }
+
+  listNearestPoints({ lat, lng }: Coordinates, maxCount: number, radiusKm = Infinity): Point[] {
+    return this.tree
+      .neighbors(lng * LONGITUDE_SCALE, lat, maxCount, radiusKm / KM_PER_DEGREE)
+      .flatMap((index) => this.points[index] ?? []);
+  }
+}
