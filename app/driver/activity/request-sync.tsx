@@ -1,0 +1,3 @@
+export function RequestSync(): null {
+  return null;
+}

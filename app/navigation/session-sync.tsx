@@ -1,0 +1,9 @@
+import { useRealtimeConnection } from "@/hooks/use-realtime";
+import { useUserSync } from "@/hooks/use-user";
+
+/** Runs what every signed-in user needs, whichever screen is open. */
+export function SessionSync(): null {
+  useRealtimeConnection();
+  useUserSync();
+  return null;
+}

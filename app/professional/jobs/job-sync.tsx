@@ -1,0 +1,3 @@
+export function JobSync(): null {
+  return null;
+}

@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui/button";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { useSignOutMutation } from "@/hooks/use-auth";
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOutMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        label={t("account.signOut.action")}
+        icon="logout"
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t("account.signOut.title")}
+        message={t("account.signOut.message")}
+        confirmLabel={t("account.signOut.confirm")}
+        isBusy={signOut.isPending}
+        onConfirm={signOut.mutate}
+        onDismiss={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

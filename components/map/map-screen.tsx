@@ -1,0 +1,66 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { OfflineBanner } from "@/components/ui/offline-banner";
+import { radii } from "@/theme.config";
+import { MapInsetsContext } from "./route-map";
+
+interface MapScreenProps extends PropsWithChildren {
+  /** Without a header the map extends under the status bar. */
+  header?: ReactNode;
+  map: ReactNode;
+  /** Controls over the map: the first at its top, the last at its bottom. */
+  overlay?: ReactNode;
+  footer?: ReactNode;
+  offlineMessage?: string;
+}
+
+/** A map above a bottom sheet. `children` scroll inside the sheet, and `footer` stays in view. */
+export function MapScreen({
+  header,
+  map,
+  overlay,
+  footer,
+  offlineMessage,
+  children,
+}: MapScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const mapTopInset = header ? 0 : insets.top;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
+      {header ? <View style={{ paddingTop: insets.top }}>{header}</View> : null}
+      <View
+        className="flex-1"
+        style={{ minHeight: header ? radii.sheet : "28%", marginBottom: -radii.sheet }}
+      >
+        <MapInsetsContext value={{ top: mapTopInset + radii.sheet, bottom: radii.sheet }}>
+          {map}
+        </MapInsetsContext>
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-0"
+          style={{ paddingTop: mapTopInset, paddingBottom: radii.sheet }}
+        >
+          <OfflineBanner message={offlineMessage} />
+          <View pointerEvents="box-none" className="flex-1 justify-between gap-2 px-4 py-2">
+            {overlay}
+          </View>
+        </View>
+      </View>
+      <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-4 pb-3 pt-5"
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

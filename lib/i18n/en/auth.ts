@@ -1,0 +1,40 @@
+import type { auth as source } from "../pt-br/auth";
+
+export const auth: typeof source = {
+  headline: "Roadside help,\nat a fixed price.",
+  tagline: "24 hours. No insurance, no monthly fee.",
+  phone: "Mobile number",
+  sendCode: "Text me a code",
+  consent: "By continuing, you accept:",
+  sessionExpired: "Your session has ended. Sign in again to pick up where you left off.",
+  accountDeleted: "Your account has been deleted.",
+  code: {
+    title: "Confirm your number",
+    heading: "Enter the code",
+    sentTo: "We sent a text to {{phone}}. The code works for 10 minutes.",
+    label: "6-digit code",
+    confirm: "Confirm",
+    resend: "Resend code",
+    resendIn: "Resend code in {{seconds}} s",
+    resent: "We sent a new code.",
+  },
+  role: {
+    title: "How will you use Pisca?",
+    hint: "Signing up is free. You can't change this choice later.",
+    driver: "Driver",
+    driverHint: "I want to call a tow or roadside help when I need it.",
+    professional: "Professional",
+    professionalHint: "I want to get requests and charge my own price.",
+    otherNumber: "Use another number",
+  },
+  profile: {
+    title: "Your details",
+    heading: "Almost there",
+    hint: "Fill this in once, and everything is quicker afterwards.",
+    name: "Full name",
+    cpf: "CPF",
+    cpfHint: "Only you and the Pisca team see your CPF.",
+    phone: "Confirmed number",
+    finish: "Finish sign-up",
+  },
+};

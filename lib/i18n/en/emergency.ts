@@ -1,0 +1,3 @@
+import type { emergency as source } from "../pt-br/emergency";
+
+export const emergency: typeof source = {};

@@ -1,0 +1,25 @@
+import type { fieldErrors as source } from "../pt-br/field-errors";
+
+export const fieldErrors: typeof source = {
+  required: "Fill in this field.",
+  selection_required: "Choose an option.",
+  photo_required: "Add this photo.",
+  invalid: "Check this field.",
+  too_short: "This is too short.",
+  too_long: "This is too long.",
+  too_small: "This value is too low.",
+  too_large: "This value is too high.",
+  invalid_phone: "Enter the area code and the 9-digit mobile number.",
+  phone_not_mobile: "This is a landline. Use a mobile number.",
+  phone_missing_area_code: "The area code is missing, as in (11) 99876-5432.",
+  invalid_code: "The code has 6 digits.",
+  invalid_cpf: "Invalid CPF. Check the 11 digits.",
+  invalid_cnpj: "Invalid CNPJ. Check the 14 characters.",
+  invalid_plate: "Use the format ABC1D23 or ABC-1234.",
+  invalid_year: "Enter a valid year, such as 2019.",
+  invalid_amount: "Enter an amount such as 150 or 4,10.",
+  negative_amount: "The amount can't be negative.",
+  too_many_decimals: "Use at most 2 decimal places.",
+  invalid_pix_key: "Use a random, email, phone or CNPJ key.",
+  pix_key_is_cpf: "Your CPF stays private. Use another kind of key.",
+};

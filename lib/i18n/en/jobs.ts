@@ -1,0 +1,3 @@
+import type { jobs as source } from "../pt-br/jobs";
+
+export const jobs: typeof source = {};

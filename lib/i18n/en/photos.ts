@@ -1,0 +1,3 @@
+import type { photos as source } from "../pt-br/photos";
+
+export const photos: typeof source = {};

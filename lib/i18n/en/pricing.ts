@@ -1,0 +1,3 @@
+import type { pricing as source } from "../pt-br/pricing";
+
+export const pricing: typeof source = {};

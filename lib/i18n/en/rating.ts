@@ -1,0 +1,3 @@
+import type { rating as source } from "../pt-br/rating";
+
+export const rating: typeof source = {};

@@ -1,0 +1,3 @@
+import type { reports as source } from "../pt-br/reports";
+
+export const reports: typeof source = {};

@@ -1,0 +1,3 @@
+import type { reviewer as source } from "../pt-br/reviewer";
+
+export const reviewer: typeof source = {};

@@ -1,0 +1,3 @@
+import type { tracking as source } from "../pt-br/tracking";
+
+export const tracking: typeof source = {};

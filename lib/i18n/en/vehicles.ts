@@ -1,0 +1,3 @@
+import type { vehicles as source } from "../pt-br/vehicles";
+
+export const vehicles: typeof source = {};

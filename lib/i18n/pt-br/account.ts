@@ -1,0 +1,72 @@
+export const account = {
+  title: "Conta",
+  editProfile: "Editar dados de {{name}}",
+  personalData: "Dados pessoais",
+  saved: "Dados salvos.",
+  phone: {
+    label: "Celular",
+    title: "Trocar de celular",
+    heading: "Qual é o novo número?",
+    hint: "Hoje você entra com {{phone}}. Enviaremos um código para o novo número.",
+    changed: "Celular alterado.",
+  },
+  language: {
+    title: "Idioma",
+    system: "Automático",
+    "pt-BR": "Português",
+    en: "English",
+  },
+  appearance: {
+    title: "Aparência",
+    system: "Automática",
+    dark: "Escura",
+    light: "Clara",
+  },
+  notifications: {
+    title: "Notificações",
+    on: "Ativadas",
+    off: "Desativadas",
+    onTitle: "Notificações ativadas",
+    onHint: "Avisamos sobre pedidos, ofertas e cada etapa do serviço, mesmo com o app fechado.",
+    offTitle: "Notificações desativadas",
+    offHint: "Sem elas, pedidos e ofertas só aparecem com o app aberto.",
+    enable: "Ativar notificações",
+  },
+  export: {
+    title: "Baixar meus dados",
+    heading: "Uma cópia de tudo",
+    hint: "Geramos um arquivo JSON com tudo o que o Pisca guarda sobre você. Salve no celular ou envie para onde quiser.",
+    warning: "O arquivo tem seu CPF e seus endereços. Compartilhe com cuidado.",
+    action: "Salvar ou compartilhar",
+  },
+  signOut: {
+    action: "Sair",
+    title: "Sair da conta?",
+    message: "Os rascunhos deste aparelho serão apagados. Para voltar, basta um código por SMS.",
+    unsentTaps:
+      "Há etapas de um serviço que ainda não foram enviadas. Se sair agora, elas se perdem.",
+    confirm: "Sair da conta",
+  },
+  deletion: {
+    title: "Excluir conta",
+    heading: "Antes de excluir",
+    immediate: "Na hora",
+    immediateHint: "Você sai de todos os aparelhos e o seu celular é desvinculado da conta.",
+    erased: "Em até 30 dias",
+    erasedHint:
+      "Apagamos nome, CPF, veículos, endereços, localizações, observações, fotos e chave Pix.",
+    kept: "O que fica",
+    keptHint:
+      "As estrelas que você deu, sem nome nem comentário, e a data, o tipo e o valor de cada serviço no histórico da outra pessoa.",
+    action: "Excluir minha conta",
+    confirmTitle: "Excluir a conta para sempre?",
+    confirmMessage: "Não é possível desfazer.",
+    confirm: "Sim, excluir",
+  },
+  suspension: {
+    title: "Conta suspensa",
+    reason: "Motivo: {{reason}}",
+    readTerms: "Ler os termos de uso",
+  },
+  version: "Pisca {{version}}",
+};

@@ -1,0 +1,8 @@
+export type JobRoutes = {
+  Jobs: undefined;
+  IncomingRequest: undefined;
+  ActiveJob: undefined;
+  JobDetail: { requestId: string };
+  Earnings: undefined;
+  RatingsReceived: undefined;
+};

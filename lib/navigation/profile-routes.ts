@@ -1,0 +1,5 @@
+export type ProfileRoutes = {
+  Profile: undefined;
+  Application: undefined;
+  Pricing: undefined;
+};

@@ -1,0 +1,4 @@
+export type RequestRoutes = {
+  Request: undefined;
+  Vehicles: undefined;
+};

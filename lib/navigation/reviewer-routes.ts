@@ -1,0 +1,6 @@
+export type ReviewerRoutes = {
+  Applications: undefined;
+  Reports: undefined;
+  Coverage: undefined;
+  Users: undefined;
+};

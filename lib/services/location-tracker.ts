@@ -1,0 +1,16 @@
+import type { Coordinates } from "@/lib/api/generated";
+
+export const TRACKING_INTERVAL_MS = 10_000;
+
+export interface TrackingOptions {
+  /** The text of Android's foreground-service notification. */
+  notification: { title: string; body: string };
+  onPosition(position: Coordinates): void;
+  onError(): void;
+}
+
+/** Reports the position every TRACKING_INTERVAL_MS, also while the app is in the background. */
+export interface LocationTracker {
+  start(options: TrackingOptions): Promise<void>;
+  stop(): Promise<void>;
+}
