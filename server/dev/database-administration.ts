@@ -10,15 +10,15 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
-function getDatabaseName(databaseUrl: string): string {
+export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
 /** Runs `statement` in the maintenance database of the server that `databaseUrl` addresses. */
-async function runAdministrativeQuery(
+export async function runAdministrativeQuery(
   databaseUrl: string,
   statement: string,
-  values: string[] = [],
+  values: unknown[] = [],
 ): Promise<pg.QueryResult> {
   const client = new pg.Client(replaceDatabaseName(databaseUrl, "postgres"));
   try {

@@ -7,7 +7,6 @@ import { geocodingModule } from "./geocoding/module";
 import { healthModule } from "./health/module";
 import { matchingModule } from "./matching/module";
 import { offersModule } from "./offers/module";
-import { paymentsModule } from "./payments/module";
 import { privacyModule } from "./privacy/module";
 import { professionalsModule } from "./professionals/module";
 import { pushModule } from "./push/module";
@@ -30,7 +29,6 @@ export const api = mergeModules([
   healthModule,
   matchingModule,
   offersModule,
-  paymentsModule,
   privacyModule,
   professionalsModule,
   pushModule,

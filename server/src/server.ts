@@ -11,7 +11,7 @@ import { createHttpServer, listenOnPort } from "./core/http/http-server";
 import { createMetrics } from "./core/metrics";
 import { createRateLimiter } from "./core/rate-limits/rate-limiter";
 import { createRealtime } from "./core/realtime/create-realtime";
-import { createPostgresAdapter } from "./core/realtime/postgres-adapter";
+import { attachPostgresAdapter } from "./core/realtime/postgres-adapter";
 import {
   acceptSocketConnections,
   MAX_SOCKET_MESSAGE_BYTES,
@@ -43,13 +43,12 @@ export async function startServer({
   services,
   middleware = [],
 }: ServerOptions): Promise<RunningServer> {
-  const postgresAdapter = createPostgresAdapter(config.DATABASE_URL, logger);
   const socketServer: SocketServer = new Server({
-    adapter: postgresAdapter.adapter,
     transports: ["websocket"],
     maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
     serveClient: false,
   });
+  const adapterPool = await attachPostgresAdapter(socketServer, config.DATABASE_URL, logger);
   const context: AppContext = {
     ...services,
     config,
@@ -69,7 +68,7 @@ export async function startServer({
     port: await listenOnPort(httpServer, config.PORT, config.LISTEN_HOST),
     async stop() {
       await socketServer.close();
-      await postgresAdapter.close();
+      await adapterPool.end();
     },
   };
 }

@@ -8,7 +8,7 @@ const countSchema = z.coerce.number().int().min(1).max(1_000_000_000);
 /** The variables that the production, development and test servers share. docs/operations.md describes them. */
 export const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
-  PUBLIC_URL: httpUrlSchema,
+  PUBLIC_URL: httpUrlSchema.overwrite((url) => url.replace(/\/$/, "")),
   HASH_SECRET: z.string().min(32),
   LISTEN_HOST: z.string().optional(),
   PORT: portSchema.default(3000),

@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Server as TcpServer } from "node:net";
 import { MINUTE_MS, SECOND_MS } from "../clock";
 
 // Longer than the usual 60 s of a load balancer, so that it never reuses a closed connection.
@@ -23,7 +23,11 @@ export function createHttpServer(listener: RequestListener): Server {
 }
 
 /** Returns the bound port, which the system chooses when `port` is 0. */
-export async function listenOnPort(server: Server, port: number, host?: string): Promise<number> {
+export async function listenOnPort(
+  server: TcpServer,
+  port: number,
+  host?: string,
+): Promise<number> {
   await once(server.listen(port, host), "listening");
   // address() is a string only for a Unix socket.
   return (server.address() as AddressInfo).port;

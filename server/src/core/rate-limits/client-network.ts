@@ -1,5 +1,4 @@
 import type { IncomingMessage } from "node:http";
-import { isIPv6 } from "node:net";
 import ipaddr from "ipaddr.js";
 import proxyaddr from "proxy-addr";
 
@@ -11,7 +10,7 @@ const IPV6_PREFIX_GROUP_COUNT = 4;
  */
 export function getClientNetwork(request: IncomingMessage, trustedProxyCount: number): string {
   const address = proxyaddr(request, (_address, hopIndex) => hopIndex < trustedProxyCount);
-  if (!isIPv6(address)) return address;
+  if (!ipaddr.IPv6.isValid(address)) return address;
 
   const ipv6Address = ipaddr.IPv6.parse(address);
   if (ipv6Address.isIPv4MappedAddress()) return ipv6Address.toIPv4Address().toString();

@@ -1,3 +1,0 @@
-import type { ApiModule } from "../core/api-module";
-
-export const paymentsModule: ApiModule = {};
