@@ -1,0 +1,25 @@
+// The smpp package ships no types. These cover the part that the sender uses.
+declare module "smpp" {
+  import type { EventEmitter } from "node:events";
+
+  export interface Pdu {
+    command_status: number;
+    response(): Pdu;
+  }
+
+  export interface Session extends EventEmitter {
+    /** Returns false when the connection is closed. */
+    send(pdu: Pdu, onResponse?: (response: Pdu) => void): boolean;
+    close(): void;
+    destroy(): void;
+  }
+
+  const smpp: {
+    connect(options: { url: string; auto_enquire_link_period: number }): Session;
+    PDU: new (command: string, fields: object) => Pdu;
+    ENCODING: { UCS2: number };
+    TON: { INTERNATIONAL: number };
+    NPI: { ISDN: number };
+  };
+  export default smpp;
+}
