@@ -41,7 +41,7 @@ export function ConfirmDialog({
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t("common.dismiss")}
         style={{ padding: 24 }}
-        contentContainerStyle={{ flexShrink: 1 }}
+        contentContainerStyle={{ flexShrink: 1, shadowOpacity: 0 }}
       >
         <View
           role="alertdialog"

@@ -53,7 +53,7 @@ export function Sheet({ isVisible, ...props }: SheetProps): ReactElement {
         onDismiss={props.onClose}
         overlayAccessibilityLabel={t("common.dismiss")}
         style={{ justifyContent: "flex-end", marginBottom: 0, paddingTop: sizes.screenMargin }}
-        contentContainerStyle={{ flexShrink: 1 }}
+        contentContainerStyle={{ flexShrink: 1, shadowOpacity: 0 }}
       >
         <SheetContent {...props} />
       </Modal>

@@ -21,5 +21,6 @@ export const fieldErrors: typeof source = {
   negative_amount: "The amount can't be negative.",
   too_many_decimals: "Use at most 2 decimal places.",
   invalid_pix_key: "Use a random, email, phone or CNPJ key.",
+  pix_key_ambiguous: "These digits could be a CPF. If it is a phone, write it with +55.",
   pix_key_is_cpf: "Your CPF stays private. Use another kind of key.",
 };

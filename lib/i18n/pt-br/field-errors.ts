@@ -19,5 +19,6 @@ export const fieldErrors = {
   negative_amount: "O valor não pode ser negativo.",
   too_many_decimals: "Use no máximo 2 casas decimais.",
   invalid_pix_key: "Use uma chave aleatória, e-mail, celular ou CNPJ.",
+  pix_key_ambiguous: "Estes dígitos podem ser um CPF. Se for um celular, escreva com +55.",
   pix_key_is_cpf: "Seu CPF fica em sigilo. Use outro tipo de chave.",
 };
