@@ -1,5 +1,5 @@
 import { calculateStraightLineKm, type Coordinates } from "../core/coordinates";
-import { SHORT_TRIP_DETOUR_FACTOR } from "./estimate/connector-length";
+import { LOCAL_DETOUR_FACTOR } from "./estimate/connector-length";
 import type { EstimateRouter } from "./estimate/estimate-router";
 import { calculateLengthKm, simplifyLine } from "./geometry/polyline";
 import { type RoadRoute, roundDistanceKm } from "./route-calculator";
@@ -26,7 +26,7 @@ function blendRoutes(
   if (!streetRoute) return { ...routers.estimate.findRoute(from, to), isEstimated: true };
 
   const { line, offRoadKm } = streetRoute;
-  const streetKm = calculateLengthKm(line) + offRoadKm * SHORT_TRIP_DETOUR_FACTOR;
+  const streetKm = calculateLengthKm(line) + offRoadKm * LOCAL_DETOUR_FACTOR;
   const geometry = [from, ...line, to];
   if (offRoadKm === 0) return { distanceKm: streetKm, isEstimated: false, geometry };
 
