@@ -1,4 +1,5 @@
 import type { Coordinates } from "../core/coordinates";
+import { normalizeName } from "../geodata/normalize-name";
 import { getStateName } from "../geodata/states";
 import type { Area } from "./describe-area";
 import type { AddressText } from "./schemas";
@@ -7,9 +8,22 @@ import type { AddressText } from "./schemas";
 export function formatAddress(title: string, area: Area | undefined): AddressText {
   if (!area) return { label: title, title, subtitle: null };
 
-  const city = `${area.city} - ${area.state}`;
+  const city = formatCity(area).label;
   const subtitle = area.district && area.district !== title ? `${area.district}, ${city}` : city;
   return { label: `${title}, ${subtitle}`, title, subtitle };
+}
+
+/** Keeps `typedText` as the address and adds only the areas after the last one that it names. */
+export function formatTypedAddress(typedText: string, area: Area): AddressText {
+  const address = formatAddress(typedText, area);
+  const isTyped = (name: string | null): boolean =>
+    name !== null && ` ${normalizeName(typedText)} `.includes(` ${normalizeName(name)} `);
+
+  if (isTyped(area.city))
+    return { ...address, label: isTyped(area.state) ? typedText : `${typedText} - ${area.state}` };
+  if (isTyped(area.district))
+    return { ...address, label: `${typedText}, ${formatCity(area).label}` };
+  return address;
 }
 
 export function formatCity({ city, state }: Area): AddressText {

@@ -1,20 +1,15 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
-import { type CoverageArea, selectContainingArea } from "../coverage/coverage";
+import { selectContainingArea } from "../coverage/coverage";
+import type { City } from "../coverage/schemas";
 import { toGeometry } from "../geodata/geometry";
 import { places } from "./tables";
 
 /** Districts are points, so one farther away than this is probably not the one at the position. */
 const MAX_DISTRICT_DISTANCE_M = 2000;
 
-export type Area = CoverageArea & { district: string | null };
-
-export interface AreaDescription {
-  district: string | null;
-  city: string | null;
-  state: string | null;
-}
+export type Area = City & { district: string | null };
 
 /** Selects the name of the district of the municipality `ibgeCode` at the geometry `point`. */
 export function selectDistrictName(point: SQL, ibgeCode: SQL): SQL {
@@ -25,6 +20,7 @@ export function selectDistrictName(point: SQL, ibgeCode: SQL): SQL {
     order by district.location <-> ${point}::geography limit 1)`;
 }
 
+/** Returns the municipality at a position, whether it is covered, and the district if one is near. */
 export async function findArea(
   { database }: AppContext,
   coordinates: Coordinates,
@@ -35,13 +31,4 @@ export async function findArea(
       ${selectDistrictName(point, sql`area.ibge_code`)} as district
     from ${selectContainingArea(point)} area`);
   return rows[0];
-}
-
-/** What a professional may know of a position before hire. It never names a street. */
-export async function describeArea(
-  context: AppContext,
-  coordinates: Coordinates,
-): Promise<AreaDescription> {
-  const area = await findArea(context, coordinates);
-  return { district: area?.district ?? null, city: area?.city ?? null, state: area?.state ?? null };
 }

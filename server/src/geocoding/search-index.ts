@@ -3,7 +3,9 @@
 import { sql } from "drizzle-orm";
 import type { Coordinates } from "../core/coordinates";
 import type { Database } from "../core/database/client";
-import { expandAbbreviation, extractTerms } from "./search-terms";
+import { getStateName } from "../geodata/states";
+import type { QueryTerm } from "./query-terms";
+import { extractExpandedTerms } from "./search-terms";
 import { type PlaceRow, places, searchTerms } from "./tables";
 
 const CELL_SIZE_DEGREES = 0.2;
@@ -14,16 +16,22 @@ export type PlaceInput = Coordinates &
     state: string;
   };
 
+export function isAreaKind(kind: PlaceRow["kind"]): boolean {
+  return kind === "city" || kind === "district";
+}
+
 function formatCellLexeme({ lat, lng }: Coordinates): string {
   return `'#${Math.floor(lat / CELL_SIZE_DEGREES)}/${Math.floor(lng / CELL_SIZE_DEGREES)}'`;
 }
 
 function buildPlaceRecord(place: PlaceInput): object {
-  const nameTerms = extractTerms(place.name).map(expandAbbreviation);
-  const areaTerms = [place.district ?? "", place.city, place.state].flatMap(extractTerms);
+  const nameTerms = extractExpandedTerms(place.name);
+  const areaNames = [place.district ?? "", place.city, place.state];
+  // After a street, "São Paulo" means the city, so only areas are indexed with their state's name.
+  if (isAreaKind(place.kind)) areaNames.push(getStateName(place.state));
   const lexemes = [
     ...nameTerms,
-    ...areaTerms.map((term) => `@${expandAbbreviation(term)}`),
+    ...areaNames.flatMap(extractExpandedTerms).map((term) => `@${term}`),
     formatCellLexeme(place),
   ];
   return { ...place, nameTerms, searchVector: lexemes.join(" ") };
@@ -48,4 +56,24 @@ export async function rebuildSearchTerms(database: Database): Promise<void> {
   await database.execute(
     sql`insert into ${searchTerms} select distinct unnest(name_terms) from ${places}`,
   );
+}
+
+/** Builds the tsquery that finds each of `terms` in a place's name or area, and one in its name. */
+export function buildTermsQuery(terms: QueryTerm[]): string {
+  const formatTerm = ({ spellings, isPrefix }: QueryTerm, marker: string): string =>
+    spellings.map((spelling) => `${marker}${spelling}${isPrefix ? ":*" : ""}`).join(" | ");
+  const nameClause = terms.map((term) => formatTerm(term, "")).join(" | ");
+  if (terms.length === 1) return `(${nameClause})`;
+
+  const termClauses = terms.map((term) => `${formatTerm(term, "")} | ${formatTerm(term, "@")}`);
+  return [nameClause, ...termClauses].map((clause) => `(${clause})`).join(" & ");
+}
+
+/** Builds the tsquery for the cell of `position` and its eight neighbours: at least 20 km around. */
+export function buildVicinityQuery({ lat, lng }: Coordinates): string {
+  const offsets = [-CELL_SIZE_DEGREES, 0, CELL_SIZE_DEGREES];
+  const lexemes = offsets.flatMap((latOffset) =>
+    offsets.map((lngOffset) => formatCellLexeme({ lat: lat + latOffset, lng: lng + lngOffset })),
+  );
+  return `(${lexemes.join(" | ")})`;
 }

@@ -1,33 +1,40 @@
-import { eq, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
-import { cityColumns } from "../coverage/cities";
-import { coverageAreas } from "../coverage/tables";
-import { formatAddress, formatCity } from "./address-text";
+import { resolvePlace } from "./build-place";
+import { parseAddress } from "./parse-address";
+import { isLink, parseCoordinates } from "./parse-coordinates";
+import { reverseGeocode } from "./reverse-geocode";
 import type { Place, PlaceSearchQuery } from "./schemas";
-import { extractTerms } from "./search-terms";
-import { places } from "./tables";
+import { hasNumber, type Search, searchAddress } from "./search-address";
+import { findStreetType } from "./search-terms";
+
+const MAX_ADDRESS_LENGTH = 150;
+
+/** An address that names no known area is taken to be where the user is. */
+async function findLocalFallback(context: AppContext, search: Search): Promise<Place | undefined> {
+  const isAddress = hasNumber(search) || search.highwayReference || findStreetType(search.name);
+  if (!search.position || !isAddress) return undefined;
+  return resolvePlace(context, "fallback", search.typedText, search.position);
+}
 
 export async function searchPlaces(
-  { database }: AppContext,
-  { query }: PlaceSearchQuery,
+  context: AppContext,
+  { query, lat, lng }: PlaceSearchQuery,
 ): Promise<Place[]> {
-  const tsquery = extractTerms(query)
-    .map((term) => `(${term}:* | @${term})`)
-    .join(" & ");
-  const { kind, name, district, location } = places;
-  const rows = await database
-    .select({ ...cityColumns, kind, name, district, location })
-    .from(places)
-    .innerJoin(coverageAreas, eq(coverageAreas.ibgeCode, places.ibgeCode))
-    .where(sql`search_vector @@ ${tsquery}::tsquery`)
-    .orderBy(kind, sql`length(name)`)
-    .limit(8);
-  return rows.map((row) => ({
-    ...(row.kind === "city" ? formatCity(row) : formatAddress(row.name, row)),
-    ...row.location,
-    kind: row.kind,
-    ibgeCode: row.ibgeCode,
-    isCovered: row.isActive,
-    requiresPinConfirmation: true,
-  }));
+  const coordinates = parseCoordinates(query);
+  if (coordinates) {
+    const address = await reverseGeocode(context, coordinates);
+    return [{ ...address, ...coordinates, kind: "coordinates", requiresPinConfirmation: false }];
+  }
+  if (isLink(query)) return [];
+
+  const typedText = [...query].slice(0, MAX_ADDRESS_LENGTH).join("");
+  const position = lat === undefined || lng === undefined ? undefined : { lat, lng };
+  const search = { ...parseAddress(typedText), typedText, position };
+  const results = await searchAddress(context, search);
+  if (results.length > 0 && search.area) return results;
+
+  // A street that is known only in other cities may still be an unmapped one in the user's.
+  const fallback = await findLocalFallback(context, search);
+  if (!fallback || results.some(({ ibgeCode }) => ibgeCode === fallback.ibgeCode)) return results;
+  return [...results, fallback];
 }

@@ -48,17 +48,17 @@ const STREET_TYPE_BY_SPELLING = new Map(
     [type, ...abbreviations].map((spelling) => [spelling, type]),
   ),
 );
-const CONNECTIVES = new Set("d de da das do dos e".split(" "));
+export const CONNECTIVES = new Set("d de da das do dos e".split(" "));
 
 /** Returns the words that identify a place: "Av. Brig. Faria Lima" → brig, faria, lima. */
 export function extractTerms(text: string): string[] {
   const words = normalizeName(text)
-    .replace(/\b([a-z]{2})(\d{3})\b/g, "$1 $2")
+    .replace(/\b([a-z]{2,3})(\d{3})\b/g, "$1 $2")
     .split(" ")
     .filter((word) => word !== "")
     .map((word) => word.slice(0, MAX_TERM_LENGTH));
   const terms = words.filter(
-    (word, index) => !CONNECTIVES.has(word) && !(index === 0 && STREET_TYPE_BY_SPELLING.has(word)),
+    (word, index) => !CONNECTIVES.has(word) && !(index === 0 && isStreetType(word)),
   );
   return terms.length > 0 ? terms : words;
 }
@@ -71,8 +71,12 @@ export function extractExpandedTerms(text: string): string[] {
   return extractTerms(text).map(expandAbbreviation);
 }
 
-/** "Av. Paulista" → avenida. */
+export function isStreetType(word: string): boolean {
+  return STREET_TYPE_BY_SPELLING.has(word);
+}
+
+/** "Av. Paulista" → avenida. A word on its own, such as "al", may be the start of any name. */
 export function findStreetType(text: string): string | undefined {
-  const [firstWord = ""] = normalizeName(text).split(" ");
-  return STREET_TYPE_BY_SPELLING.get(firstWord);
+  const [firstWord = "", secondWord] = normalizeName(text).split(" ");
+  return secondWord && STREET_TYPE_BY_SPELLING.get(firstWord);
 }

@@ -1,0 +1,107 @@
+import type { AppContext } from "../context";
+import { calculateStraightLineKm, type Coordinates } from "../core/coordinates";
+import { buildPlace, resolvePlace } from "./build-place";
+import type { Candidate } from "./find-candidates";
+import { findNamedArea } from "./find-named-area";
+import { matchPlaces } from "./match-places";
+import { locateHouses, locateKm } from "./numbered-locations";
+import type { ParsedAddress } from "./parse-address";
+import type { Place } from "./schemas";
+import { searchPostcode } from "./search-postcode";
+
+const MAX_RESULT_COUNT = 8;
+
+export interface Search extends ParsedAddress {
+  typedText: string;
+  position?: Coordinates;
+}
+
+export function hasNumber({ houseNumber, km }: Search): boolean {
+  return houseNumber !== undefined || km !== undefined;
+}
+
+async function searchKmMarkers(context: AppContext, search: Search): Promise<Place[]> {
+  const { highwayReference, km, position } = search;
+  if (!highwayReference || km === undefined) return [];
+
+  const locations = await locateKm(context, highwayReference, km);
+  if (position) {
+    locations.sort(
+      (first, second) =>
+        calculateStraightLineKm(position, first) - calculateStraightLineKm(position, second),
+    );
+  }
+  const title = `${highwayReference}, km ${km}`;
+  return Promise.all(
+    locations.map((location) => resolvePlace(context, "km_marker", title, location)),
+  );
+}
+
+function convertCandidate(candidate: Candidate, { houseNumber, km }: Search): Place {
+  const { kind, name } = candidate;
+  if (kind === "fuel_station" || kind === "repair_shop") {
+    return buildPlace(kind, name, { ...candidate, isExact: true }, candidate);
+  }
+  const number = km === undefined ? houseNumber : `km ${km}`;
+  if (number === undefined) return buildPlace(kind, name, candidate, candidate);
+  // The number may lie in another district than the middle of the road does.
+  return buildPlace(kind, `${name}, ${number}`, candidate, { ...candidate, district: null });
+}
+
+async function searchByName(
+  context: AppContext,
+  search: Search,
+  areaText: string,
+): Promise<Place[]> {
+  const { name, houseNumber, position } = search;
+  const matches = await matchPlaces(context, `${name} ${areaText}`, {
+    position,
+    hasNumber: hasNumber(search),
+  });
+  const candidates = matches.slice(0, MAX_RESULT_COUNT);
+  const houses = houseNumber
+    ? await locateHouses(
+        context,
+        candidates.map(({ id }) => id),
+        houseNumber,
+      )
+    : undefined;
+
+  return Promise.all(
+    candidates.map((candidate) => {
+      const place = convertCandidate(candidate, search);
+      const house = houses?.get(candidate.id);
+      return house ? resolvePlace(context, "address", place.title, house) : place;
+    }),
+  );
+}
+
+/** The address is in a known city but does not match as a whole: its district or street is unknown. */
+async function searchInArea(
+  context: AppContext,
+  search: Search,
+  area: Candidate,
+): Promise<Place[]> {
+  const matches = search.area
+    ? await searchByName(context, search, `${area.city} ${area.state}`)
+    : [];
+  const matchesInCity = matches.filter(({ ibgeCode }) => ibgeCode === area.ibgeCode);
+  if (matchesInCity.length > 0) return matchesInCity;
+
+  const district = area.kind === "district" ? area.name : null;
+  return [buildPlace("fallback", search.typedText, area, { ...area, district })];
+}
+
+/** Returns the results of the most precise reading of `search` that has any. */
+export async function searchAddress(context: AppContext, search: Search): Promise<Place[]> {
+  const markers = await searchKmMarkers(context, search);
+  if (markers.length > 0) return markers;
+
+  const matches = await searchByName(context, search, search.area);
+  if (matches.length > 0) return matches;
+
+  const area = await findNamedArea(context, search, search.position);
+  if (area) return searchInArea(context, search, area);
+  if (search.postcode) return searchPostcode(context, search.postcode, search.typedText);
+  return search.area ? searchByName(context, search, "") : [];
+}
