@@ -4,24 +4,24 @@ import { afterAll, beforeEach, inject, vi } from "vitest";
 import { dropDatabase } from "../../dev/database-administration";
 import { createTemporaryDatabase } from "../../dev/temporary-database";
 import { TEST_START_TIME } from "./fake-clock";
+import { resetDatabase } from "./reset-database";
 import { startTestServer } from "./start-test-server";
 
-const databaseUrl = await createTemporaryDatabase(inject("templateDatabaseUrl"));
+export const databaseUrl = await createTemporaryDatabase(inject("templateDatabaseUrl"));
 
 export const server = await startTestServer(databaseUrl);
 
-beforeEach(async () => {
+export async function resetServer() {
   vi.restoreAllMocks();
   server.clock.time = TEST_START_TIME;
   server.smsSender.latestTextByPhone.clear();
   server.pushSender.messages.length = 0;
   server.reviewMails.length = 0;
   await rm(server.storageDirectory, { recursive: true, force: true });
-  await server.pool.query(`
-    truncate users, verification_codes, suspended_phones cascade;
-    select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs));
-    update coverage_areas set is_active = not is_active where is_active <> (state in ('SP', 'RJ', 'MG', 'PR'))`);
-});
+  await resetDatabase(server.pool);
+}
+
+beforeEach(resetServer);
 
 afterAll(async () => {
   await server.stop();
