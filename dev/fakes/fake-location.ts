@@ -23,7 +23,7 @@ export function createFakeLocationTracker(device: FakeDevice): LocationTracker {
     async start({ onPosition, onError }) {
       function reportPosition(): void {
         const { position } = device.state.getState();
-        if (position) onPosition(position);
+        if (position) void onPosition(position);
         else onError();
       }
       clearInterval(timer);

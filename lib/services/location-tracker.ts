@@ -5,7 +5,9 @@ export const TRACKING_INTERVAL_MS = 10_000;
 export interface TrackingOptions {
   /** The text of Android's foreground-service notification. */
   notification: { title: string; body: string };
-  onPosition(position: Coordinates): void;
+  /** In the background, the app keeps running until the returned promise settles. */
+  onPosition(position: Coordinates): Promise<void>;
+  /** There is no position for now. The tracker keeps trying until it is stopped. */
   onError(): void;
 }
 

@@ -1,0 +1,106 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  hasServicesEnabledAsync,
+  type LocationObject,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+} from "expo-location";
+import { defineTask } from "expo-task-manager";
+import { SECOND_MS } from "@/constants/time";
+import {
+  type LocationTracker,
+  TRACKING_INTERVAL_MS,
+  type TrackingOptions,
+} from "@/lib/services/location-tracker";
+
+const TASK_NAME = "location-tracking";
+// Android delivers a fix slightly before or after each interval.
+const FIX_JITTER_MS = SECOND_MS;
+
+interface TrackingSession extends TrackingOptions {
+  lastFix?: LocationObject;
+  lastReportTime: number;
+  fallbackTimer?: ReturnType<typeof setTimeout>;
+}
+
+let activeSession: TrackingSession | undefined;
+
+/** Android refuses a start in the background; the fallback timer then tries again. */
+async function startUpdates({ notification, onError }: TrackingSession): Promise<void> {
+  await startLocationUpdatesAsync(TASK_NAME, {
+    accuracy: Accuracy.High,
+    timeInterval: TRACKING_INTERVAL_MS,
+    // With the defaults of these two options, a parked truck gets no fixes.
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    foregroundService: {
+      notificationTitle: notification.title,
+      notificationBody: notification.body,
+      killServiceOnDestroy: true,
+    },
+  }).catch(() => onError());
+}
+
+async function stopUpdates(): Promise<void> {
+  // It rejects when the task is not registered, which is the intended state.
+  await stopLocationUpdatesAsync(TASK_NAME).catch(() => undefined);
+}
+
+async function reportFix(session: TrackingSession, { coords }: LocationObject): Promise<void> {
+  session.lastReportTime = Date.now();
+  scheduleFallback(session);
+  await session.onPosition({ lat: coords.latitude, lng: coords.longitude });
+}
+
+async function getFallbackFix(session: TrackingSession): Promise<LocationObject | undefined> {
+  if (session.lastFix) {
+    // Android reports no error when location services are turned off.
+    return (await hasServicesEnabledAsync()) ? session.lastFix : undefined;
+  }
+  await startUpdates(session);
+  return getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false });
+}
+
+/** Covers an interval with no fix: iOS may deliver none while parked, or the updates have failed. */
+function scheduleFallback(session: TrackingSession): void {
+  clearTimeout(session.fallbackTimer);
+  session.fallbackTimer = setTimeout(async () => {
+    scheduleFallback(session);
+    session.lastFix = await getFallbackFix(session).catch(() => session.lastFix);
+    if (session !== activeSession) return;
+    if (session.lastFix) await reportFix(session, session.lastFix);
+    else session.onError();
+  }, TRACKING_INTERVAL_MS + FIX_JITTER_MS);
+}
+
+/** iOS ignores `timeInterval`. The absolute value allows for a device clock that is set back. */
+function isReportDue({ lastReportTime }: TrackingSession): boolean {
+  return Math.abs(Date.now() - lastReportTime) >= TRACKING_INTERVAL_MS - FIX_JITTER_MS;
+}
+
+// In the background Android runs JS timers only during a task, so the task itself reports each fix.
+defineTask<{ locations: LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
+  const session = activeSession;
+  // The system restores the task of an app that was killed.
+  if (!session) return stopUpdates();
+
+  session.lastFix = error ? undefined : data.locations.at(-1);
+  if (!session.lastFix) session.onError();
+  else if (isReportDue(session)) await reportFix(session, session.lastFix);
+});
+
+export const nativeLocationTracker: LocationTracker = {
+  async start(options) {
+    clearTimeout(activeSession?.fallbackTimer);
+    activeSession = { ...options, lastReportTime: 0 };
+    scheduleFallback(activeSession);
+    await startUpdates(activeSession);
+  },
+  async stop() {
+    clearTimeout(activeSession?.fallbackTimer);
+    activeSession = undefined;
+    await stopUpdates();
+  },
+};
