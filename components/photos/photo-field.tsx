@@ -1,0 +1,127 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, View } from "react-native";
+import { FieldError } from "@/components/ui/field-error";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Notice } from "@/components/ui/notice";
+import { Text } from "@/components/ui/text";
+import { usePhotoUpload } from "@/hooks/use-documents";
+import type { DocumentKind } from "@/lib/api/generated";
+import { translateError } from "@/lib/i18n/error-messages";
+import type { Photo } from "@/lib/photos";
+import { PhotoRow } from "./photo-row";
+import { PhotoSourceSheet } from "./photo-source-sheet";
+
+interface AddPhotoButtonProps {
+  label: string;
+  hint?: string;
+  isInvalid: boolean;
+  onPress(): void;
+}
+
+function AddPhotoButton({ label, hint, isInvalid, onPress }: AddPhotoButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("photos.addTo", { label })}
+      accessibilityHint={hint}
+      onPress={() => onPress()}
+      className={`flex-row items-center gap-3 rounded-control border border-dashed bg-surface p-3.5 active:opacity-70 ${isInvalid ? "border-error" : "border-onSurfaceVariant/50"}`}
+    >
+      <IconTile icon="camera-plus" />
+      <View className="flex-1">
+        <Text variant="bodyStrong" color="primaryText">
+          {t("photos.add")}
+        </Text>
+        {hint ? (
+          <Text variant="small" color="onSurfaceVariant">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}
+
+interface PhotoFieldProps {
+  label: string;
+  hint?: string;
+  kind: DocumentKind;
+  maxCount?: number;
+  value: Photo[];
+  onChange(photos: Photo[]): void;
+  errorCode?: string;
+}
+
+/** Picks photos and uploads them one at a time, which suits a weak signal. */
+export function PhotoField({
+  label,
+  hint,
+  kind,
+  maxCount = 1,
+  value: photos,
+  onChange,
+  errorCode,
+}: PhotoFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const [pickIndex, setPickIndex] = useState<number | null>(null);
+  const uploadIndex = photos.findIndex(({ documentId }) => documentId === null);
+  const uploadUri = photos[uploadIndex]?.uri ?? null;
+
+  function setPhoto(index: number, photo: Photo): void {
+    onChange([...photos.slice(0, index), photo, ...photos.slice(index + 1)]);
+  }
+
+  function openSourceSheet(index: number): void {
+    Keyboard.dismiss();
+    setPickIndex(index);
+  }
+
+  const upload = usePhotoUpload({
+    kind,
+    uri: uploadUri,
+    onUploaded: (documentId) => setPhoto(uploadIndex, { uri: uploadUri, documentId }),
+  });
+
+  return (
+    <View className="gap-2">
+      <Text variant="smallStrong">{label}</Text>
+      {photos.map((photo, index) => (
+        <PhotoRow
+          key={`${index}-${photo.uri}`}
+          photo={{ ...photo, label: maxCount > 1 ? `${label} ${index + 1}` : label }}
+          upload={index === uploadIndex ? upload : undefined}
+          onReplace={() => openSourceSheet(index)}
+          onRemove={() => onChange(photos.filter((otherPhoto) => otherPhoto !== photo))}
+        />
+      ))}
+      {upload.error && (
+        <Notice
+          tone="error"
+          message={translateError(upload.error)}
+          action={{ label: t("photos.retry"), onPress: upload.retry }}
+        />
+      )}
+      {photos.length < maxCount && (
+        <AddPhotoButton
+          label={label}
+          hint={hint}
+          isInvalid={errorCode !== undefined && photos.length === 0}
+          onPress={() => openSourceSheet(photos.length)}
+        />
+      )}
+      <FieldError code={errorCode} />
+      {pickIndex !== null && (
+        <PhotoSourceSheet
+          title={label}
+          onClose={() => setPickIndex(null)}
+          onPick={(uri) => {
+            setPhoto(pickIndex, { uri, documentId: null });
+            setPickIndex(null);
+          }}
+        />
+      )}
+    </View>
+  );
+}
