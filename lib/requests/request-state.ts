@@ -1,4 +1,4 @@
-import type { RequestStatus, ServiceRequest, Tracking } from "@/lib/api/generated";
+import type { RequestStatus, ServiceRequest, TimelineEntry, Tracking } from "@/lib/api/generated";
 
 const ACTIVE_JOB_STATUSES: RequestStatus[] = ["hired", "en_route", "arrived", "in_service"];
 const CANCELLABLE_STATUSES: RequestStatus[] = ["searching", "hired", "en_route"];
@@ -15,9 +15,9 @@ export function isCancellable(status: RequestStatus): boolean {
   return CANCELLABLE_STATUSES.includes(status);
 }
 
-export function hasProfessionalCancelled({ timeline }: ServiceRequest): boolean {
-  const lastEntry = timeline.at(-1);
-  return lastEntry?.status === "searching" && lastEntry.actorRole === "professional";
+/** Whether `entry` records that the hired professional cancelled. */
+export function isSearchRestart(entry: TimelineEntry | undefined): boolean {
+  return entry?.status === "searching" && entry.actorRole === "professional";
 }
 
 /** Returns `received` when both have the same time. */

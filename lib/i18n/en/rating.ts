@@ -1,3 +1,25 @@
 import type { rating as source } from "../pt-br/rating";
 
-export const rating: typeof source = {};
+export const rating: typeof source = {
+  title: "Job completed",
+  editTitle: "Edit rating",
+  question: "How was the service?",
+  chooseStars: "Tap a star",
+  levels: { 1: "Very poor", 2: "Poor", 3: "Fair", 4: "Very good", 5: "Excellent" },
+  comment: "Comment",
+  commentPlaceholder: "Tell other drivers (optional)",
+  commentHint: "Shown with your first name only. You can edit it for 24 hours.",
+  submit: "Send rating",
+  skip: "Not now",
+  saved: "Rating saved. Thank you!",
+  own: "Your rating",
+  rate: "Rate this job",
+  editableUntil: "You can edit it until {{time}}",
+  ratings: "Ratings",
+  count_one: "{{total}} rating",
+  count_other: "{{total}} ratings",
+  anonymousAuthor: "Driver",
+  showMore: "Show more ratings",
+  empty: "No ratings yet",
+  emptyHint: "Drivers can rate each completed job.",
+};

@@ -1,1 +1,37 @@
-export const activity = {};
+export const activity = {
+  title: "Atividade",
+  subtitle: "Seus pedidos, do mais recente ao mais antigo.",
+  empty: "Nenhum pedido ainda",
+  emptyHint: "Quando você pedir socorro, ele aparece aqui.",
+  requestHelp: "Pedir socorro",
+  rate: "Avaliar",
+  detailTitle: "Pedido",
+  follow: "Acompanhar pedido",
+  statusChanged: "Seu pedido: {{status}}",
+  fixedPrice: "Preço fechado",
+  noPayment: "Nenhum pagamento registrado",
+  paidWith: {
+    cash: "Pago em dinheiro",
+    debit: "Pago no débito",
+    credit: "Pago no crédito",
+    pix: "Pago por Pix",
+  },
+  timeline: "Histórico",
+  reason: "Motivo: {{reason}}",
+  events: {
+    searching: "Busca iniciada",
+    restarted: "O profissional cancelou e a busca recomeçou",
+    hired: "Oferta contratada",
+    en_route: "Profissional a caminho",
+    arrived: "Chegada ao local",
+    in_service: "Serviço iniciado",
+    completed: "Serviço concluído",
+    expired: "A busca terminou sem contratação",
+  },
+  cancelledBy: {
+    driver: "Cancelado pelo motorista",
+    professional: "Encerrado pelo profissional",
+    reviewer: "Encerrado pela equipe do Pisca",
+    system: "Cancelado automaticamente",
+  },
+};

@@ -1,1 +1,27 @@
-export const reports = {};
+export const reports = {
+  title: "Relatar um problema",
+  question: "O que aconteceu?",
+  categories: {
+    overcharge: "Cobrança acima do preço fechado",
+    no_show: "Não compareceu",
+    damage: "Dano ao veículo",
+    unsafe_conduct: "Conduta perigosa",
+    other: "Outro problema",
+  },
+  description: "Conte os detalhes",
+  descriptionPlaceholder: "O que houve, onde e quando",
+  photos: "Fotos (opcional, até {{maximum}})",
+  photo: "Foto {{number}}",
+  privacyHint: "Só a equipe do Pisca lê o relato. A resposta aparece nos detalhes do serviço.",
+  submit: "Enviar relato",
+  sent: "Relato enviado. Vamos analisar.",
+  own: "Seus relatos",
+  underReview: "Em análise",
+  reply: "Resposta do Pisca",
+  outcomes: {
+    resolved: "Resolvido",
+    dismissed: "Arquivado",
+    job_closed: "Serviço encerrado",
+    user_suspended: "Conta relatada suspensa",
+  },
+};

@@ -1,1 +1,41 @@
-export const tracking = {};
+export const tracking = {
+  arrivesIn: "Chega em {{minutes}} min",
+  dropoffIn: "Destino em {{minutes}} min",
+  arrived: "Chegou ao local",
+  positionAge: "Posição atualizada {{age}}",
+  noPosition: "Aguardando a posição",
+  checkPlate: "Confira a placa antes de entregar a chave.",
+  recenter: "Centralizar o mapa",
+  paymentHint: "Pague direto ao profissional",
+  copyPix: "Copiar código Pix",
+  pixCopied: "Código copiado. Cole em Pix Copia e Cola, no app do seu banco.",
+  details: "Detalhes do pedido",
+  share: {
+    action: "Compartilhar",
+    message: "Acompanhe meu socorro pelo Pisca: {{url}}",
+    active: "Quem tem o link acompanha este serviço.",
+    revoke: "Desativar link",
+    revoked: "Link desativado",
+  },
+  cancel: {
+    action: "Cancelar pedido",
+    title: "Cancelar o pedido?",
+    searchingMessage: "A busca termina e as ofertas são encerradas. Cancelar é grátis.",
+    hiredMessage: "Vamos avisar o profissional para não vir. Cancelar é grátis.",
+    confirm: "Sim, cancelar",
+    dismiss: "Manter pedido",
+  },
+  close: {
+    hint: "Este serviço está parado há muito tempo. Se ele não vai continuar, você pode encerrar.",
+    action: "Encerrar serviço parado",
+    title: "Encerrar serviço",
+    message: "O serviço fica como cancelado, sem pagamento registrado. A outra pessoa vê o motivo.",
+    reason: "Motivo",
+    confirm: "Encerrar agora",
+  },
+  ended: {
+    cancelled: "Pedido cancelado",
+    hint: "O Pisca não cobra nada. Se ainda precisar de ajuda, faça um novo pedido.",
+    goHome: "Voltar ao início",
+  },
+};
