@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull } from "drizzle-orm";
+import { asc, eq } from "drizzle-orm";
 import { z } from "zod";
 import type { AppContext } from "../context";
 import { coordinatesSchema } from "../core/coordinates";
@@ -6,7 +6,9 @@ import { timestampSchema } from "../core/validation/common-schemas";
 import { invitations, invitationStatusEnum } from "../matching/tables";
 import { sentOfferSchema } from "../offers/schemas";
 import { offers } from "../offers/tables";
-import { locationPings, presences } from "../tracking/tables";
+import { getPresence } from "../tracking/presence";
+import { presenceSchema } from "../tracking/schemas";
+import { locationPings } from "../tracking/tables";
 import { selectSummaries } from "./history";
 import { wheelPositionSchema } from "./input-schemas";
 import { requestSummarySchema } from "./schemas";
@@ -41,9 +43,7 @@ export const requestDataExportSchema = z.object({
   ),
   offers: z.array(sentOfferSchema),
   locationPings: z.array(z.object({ requestId, position: coordinatesSchema, at: timestampSchema })),
-  lastPosition: z
-    .object({ position: coordinatesSchema.nullable(), lastSeenAt: timestampSchema.nullable() })
-    .nullable(),
+  presence: presenceSchema,
 });
 
 export async function exportRequestData(
@@ -51,10 +51,6 @@ export async function exportRequestData(
   userId: string,
 ): Promise<z.infer<typeof requestDataExportSchema>> {
   const { database } = context;
-  const [presence] = await database
-    .select()
-    .from(presences)
-    .where(and(eq(presences.professionalId, userId), isNotNull(presences.position)));
   return {
     requests: await selectSummaries(context, eq(requests.driverId, userId), "createdAt"),
     jobs: await selectSummaries(context, eq(requests.professionalId, userId), "statusChangedAt"),
@@ -78,6 +74,6 @@ export async function exportRequestData(
       .from(locationPings)
       .where(eq(locationPings.professionalId, userId))
       .orderBy(asc(locationPings.at)),
-    lastPosition: presence ?? null,
+    presence: await getPresence(context, userId),
   };
 }

@@ -11,7 +11,11 @@ export const presenceInputSchema = z
   .meta({ id: "PresenceInput", description: "With a position, matching starts before any ping" });
 
 export const presenceSchema = z
-  .object({ isOnline: z.boolean(), lastSeenAt: timestampSchema.nullable() })
+  .object({
+    isOnline: z.boolean(),
+    position: coordinatesSchema.nullable(),
+    lastSeenAt: timestampSchema.nullable(),
+  })
   .meta({ id: "Presence" });
 
 export const pingSchema = z

@@ -4,7 +4,7 @@ import { type Service, SERVICES } from "../../src/professionals/catalog";
 import { priceRules, professionalProfiles } from "../../src/professionals/tables";
 import { presences } from "../../src/tracking/tables";
 import { VEHICLE_CLASSES } from "../../src/vehicles/vehicle-classes";
-import { moveNorthByRoad, SAO_PAULO } from "./locations";
+import { moveNorth, moveNorthByRoad, SAO_PAULO } from "./locations";
 import { server } from "./test-server";
 import { createTestUser } from "./users";
 
@@ -74,3 +74,12 @@ export async function createTestProfessional({
 }
 
 export type TestProfessional = Awaited<ReturnType<typeof createTestProfessional>>;
+
+/** Creates professionals at 1, 2, 3... km from SAO_PAULO. */
+export function createTestProfessionals(count: number) {
+  return Promise.all(
+    Array.from({ length: count }, (_, index) =>
+      createTestProfessional({ position: moveNorth(SAO_PAULO, index + 1) }),
+    ),
+  );
+}

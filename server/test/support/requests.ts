@@ -86,7 +86,7 @@ export async function createTestJob({
 }: JobOptions = {}) {
   const created = await createRequestWithOffer(options);
   const { driver, professional, request, offer } = created;
-  await driver.post(`/requests/${request.id}/hire`, { offerId: offer.id }).expect(200);
+  await postHire(driver, offer).expect(200);
 
   const stageCount = JOB_STAGES.findIndex((stage) => stage === status) + 1;
   for (const stage of JOB_STAGES.slice(0, stageCount)) {
@@ -95,4 +95,24 @@ export async function createTestJob({
       .expect(200);
   }
   return { ...created, request: await getRequest(driver, request.id) };
+}
+
+/** Returns, for each of `professionals`, whether they have an incoming request. */
+export function listNotifiedFlags(professionals: TestUser[]) {
+  return Promise.all(
+    professionals.map(
+      async (professional) => (await listIncomingRequests(professional)).length > 0,
+    ),
+  );
+}
+
+export function postHire(driver: TestUser, offer: { id: string; requestId: string }) {
+  return driver.post(`/requests/${offer.requestId}/hire`, { offerId: offer.id });
+}
+
+export async function createRequestWithTwoOffers() {
+  const otherProfessional = await createTestProfessional();
+  const created = await createRequestWithOffer();
+  const otherOffer = await sendOffer(otherProfessional, created.request.id);
+  return { ...created, otherProfessional, otherOffer };
 }
