@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import { Router } from "express";
 import pretty from "pino-pretty";
 import { api } from "../src/api";
-import { systemClock } from "../src/core/clock";
+import { SECOND_MS, systemClock } from "../src/core/clock";
 import { exitWithError } from "../src/core/command";
 import { type Config, parseConfig } from "../src/core/config";
 import { createDatabase, createPool } from "../src/core/database/client";
@@ -21,6 +21,9 @@ import { getLanAddress } from "./lan-address";
 import { createMapRouter } from "./map-router";
 import { previewMiddleware } from "./preview-middleware";
 import { ROUTE_WORKER_URL } from "./route-worker-url";
+import { TEST_PHONES } from "./seed/people";
+import { seedDatabase } from "./seed/seed-database";
+import { startSimulator } from "./simulator/start-simulator";
 import { createSmsRouter } from "./sms-router";
 
 function loadDevelopmentConfig(): Config {
@@ -39,9 +42,13 @@ async function startDevelopmentServer(): Promise<void> {
   const pool = createPool({ connectionString: config.DATABASE_URL }, logger);
   await prepareDatabase(pool);
 
+  let isReady = false;
   const services = {
     clock: systemClock,
-    smsSender: new FakeSmsSender((phone, text) => console.log(`SMS to ${phone}: ${text}`)),
+    // The simulator's own sign-ins are not printed.
+    smsSender: new FakeSmsSender((phone, text) => {
+      if (isReady) console.log(`SMS to ${phone}: ${text}`);
+    }),
     pushSender: new FakePushSender(),
     documentStore: createDiskDocumentStore(resolve("storage")),
     routeCalculator: await startRouteCalculator({
@@ -51,20 +58,30 @@ async function startDevelopmentServer(): Promise<void> {
       workerUrl: ROUTE_WORKER_URL,
     }),
   };
-  let isSeeded = false;
   const middleware = [
     ...previewMiddleware,
-    Router().use((_request, _response, next) =>
-      next(isSeeded ? undefined : new ApiError("service_unavailable", "The seed is running")),
+    Router().get("/health", (_request, _response, next) =>
+      next(isReady ? undefined : new ApiError("service_unavailable", "The seed is running")),
     ),
     createSmsRouter(services.smsSender),
     createMapRouter(createDatabase(pool)),
   ];
   const server = await startServer({ config, logger, pool, services, middleware });
   await startWorker(server.context, pool, api.jobHandlers);
-  isSeeded = true;
+  await seedDatabase(server.context);
+  if (process.env.SIMULATOR !== "off") {
+    await startSimulator({
+      serverUrl: `http://127.0.0.1:${server.port}`,
+      tickMs: SECOND_MS,
+      signal: new AbortController().signal,
+      reportError: (error) => console.warn(`Simulator: ${error}`),
+    });
+  }
+  isReady = true;
 
   console.log(`Pisca server: ${config.PUBLIC_URL}`);
+  console.log("Test logins (the code is printed here):");
+  for (const [role, phone] of Object.entries(TEST_PHONES)) console.log(`  ${phone}  ${role}`);
 }
 
 await startDevelopmentServer().catch(exitWithError);
