@@ -62,6 +62,21 @@ function exportShareLinks(
     .where(eq(requests.driverId, userId));
 }
 
+/** The reason for closing a job is left out, because it may name the other party. */
+async function exportReceivedActions(
+  { database }: AppContext,
+  userId: string,
+): Promise<DataExport["reviewActionsReceived"]> {
+  const actions = await database
+    .select()
+    .from(reviewActions)
+    .where(matchReviewSubject({ type: "user", id: userId }))
+    .orderBy(asc(reviewActions.id));
+  return actions.map((action) =>
+    action.kind === "job_closed" ? { ...action, reason: null } : action,
+  );
+}
+
 export async function exportUserData(context: AppContext, userId: string): Promise<DataExport> {
   const { database, clock } = context;
   return {
@@ -77,10 +92,7 @@ export async function exportUserData(context: AppContext, userId: string): Promi
       .select()
       .from(reports)
       .where(eq(reports.reportedUserId, userId)),
-    reviewActionsReceived: await database
-      .select()
-      .from(reviewActions)
-      .where(matchReviewSubject({ type: "user", id: userId })),
+    reviewActionsReceived: await exportReceivedActions(context, userId),
     reviewActionsTaken: await database
       .select()
       .from(reviewActions)
