@@ -17,7 +17,7 @@ const { result } = concurrently(
       env,
     },
     // Expo prints its QR code only when it writes straight to the terminal.
-    { name: "phone", command: "expo start", raw: true, env },
+    { name: "phone", command: "expo start --go", raw: true },
   ],
   { killOthersOn: ["failure", "success"] },
 );

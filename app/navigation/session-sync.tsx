@@ -1,3 +1,4 @@
+import { usePushRegistration, usePushTapNavigation } from "@/hooks/use-push";
 import { useRealtimeConnection } from "@/hooks/use-realtime";
 import { useUserSync } from "@/hooks/use-user";
 
@@ -5,5 +6,7 @@ import { useUserSync } from "@/hooks/use-user";
 export function SessionSync(): null {
   useRealtimeConnection();
   useUserSync();
+  usePushRegistration();
+  usePushTapNavigation();
   return null;
 }

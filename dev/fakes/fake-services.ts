@@ -79,6 +79,7 @@ export function createFakeServices(
     device: {
       getLanguageCodes: () => state.getState().languageCodes,
       generateUuid: () => crypto.randomUUID(),
+      eraseUserFiles: () => void device.sharedFiles.splice(0),
       keepScreenAwake() {
         device.isScreenKeptAwake = true;
         return () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { Coordinates } from "@/lib/api/generated";
+import type { Coordinates, RoadRoute } from "@/lib/api/generated";
 import type { ColorScheme } from "@/theme.config";
 
 export const MAP_MARKER_SIZE = 56;
@@ -30,7 +30,7 @@ export interface MapViewProps {
   markers: MapViewMarker[];
   circles: { id: string; center: Coordinates; radiusMeters: number; color: string }[];
   /** An estimated route is dashed. */
-  route?: { geometry: Coordinates[]; isEstimated: boolean } | null;
+  route?: Pick<RoadRoute, "geometry" | "isEstimated"> | null;
   isInteractive: boolean;
   onPress?(coordinates: Coordinates): void;
 }

@@ -39,6 +39,8 @@ export interface DeviceService {
   /** ISO 639 codes in the user's order of preference. */
   getLanguageCodes(): string[];
   generateUuid(): string;
+  /** Deletes the picked images and data exports. */
+  eraseUserFiles(): void;
   /** Returns the function that lets the screen turn off again. */
   keepScreenAwake(): () => void;
 }

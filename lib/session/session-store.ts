@@ -22,10 +22,8 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export async function openSessionStore({
-  storage,
-  secureStorage,
-}: Services): Promise<SessionStore> {
+export async function openSessionStore(services: Services): Promise<SessionStore> {
+  const { storage, secureStorage, notifications, device } = services;
   const storedSession: Session | null = JSON.parse(
     (await secureStorage.getItem(SESSION_STORAGE_KEY)) ?? "null",
   );
@@ -59,9 +57,14 @@ export async function openSessionStore({
       if (!session || endReason || (isRevoking && reason === "expired")) return;
       set({ endReason: reason });
 
+      // Stops push messages even when the server never heard of the sign-out. It needs no answer.
+      notifications.unregister().catch(() => undefined);
       await secureStorage.removeItem(SESSION_STORAGE_KEY);
       await scope.close();
-      if (reason !== "expired") await scope.eraseStoredValues();
+      if (reason !== "expired") {
+        await scope.eraseStoredValues();
+        device.eraseUserFiles();
+      }
       set({ session: null, scope: await openUserScope(storage) });
     },
 

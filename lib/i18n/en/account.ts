@@ -26,6 +26,7 @@ export const account: typeof source = {
   },
   notifications: {
     title: "Notifications",
+    channel: "Requests and jobs",
     on: "On",
     off: "Off",
     onTitle: "Notifications are on",

@@ -22,5 +22,7 @@ export const fieldErrors: typeof source = {
   too_many_decimals: "Use at most 2 decimal places.",
   invalid_pix_key: "Use a random, email, phone or CNPJ key.",
   pix_key_ambiguous: "These digits could be a CPF. If it is a phone, write it with +55.",
+  upload_unfinished: "Wait for the photo to finish uploading.",
+  invalid_distance: "Enter whole kilometres, such as 15.",
   pix_key_is_cpf: "Your CPF stays private. Use another kind of key.",
 };

@@ -24,6 +24,7 @@ export const account = {
   },
   notifications: {
     title: "Notificações",
+    channel: "Pedidos e serviços",
     on: "Ativadas",
     off: "Desativadas",
     onTitle: "Notificações ativadas",

@@ -20,5 +20,7 @@ export const fieldErrors = {
   too_many_decimals: "Use no máximo 2 casas decimais.",
   invalid_pix_key: "Use uma chave aleatória, e-mail, celular ou CNPJ.",
   pix_key_ambiguous: "Estes dígitos podem ser um CPF. Se for um celular, escreva com +55.",
+  upload_unfinished: "Aguarde o envio da foto terminar.",
+  invalid_distance: "Digite os km sem vírgula, como 15.",
   pix_key_is_cpf: "Seu CPF fica em sigilo. Use outro tipo de chave.",
 };
