@@ -5,7 +5,7 @@ import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { usePositionQuery } from "@/hooks/use-location";
-import { formatCoordinates } from "@/lib/request/coordinates";
+import { formatCoordinates } from "@/lib/coordinates";
 import { EmergencyNumbers } from "./emergency-numbers";
 import { PositionSmsButton } from "./position-sms-button";
 import { SafetyAdvice } from "./safety-advice";

@@ -5,7 +5,7 @@ import { MissingAppDialog } from "@/components/missing-app-dialog";
 import { Button } from "@/components/ui/button";
 import { useServices } from "@/hooks/use-runtime";
 import type { Coordinates } from "@/lib/api/generated";
-import { formatCoordinates } from "@/lib/request/coordinates";
+import { formatCoordinates } from "@/lib/coordinates";
 
 function createSmsUrl(body: string): string {
   // iOS separates the body with "&" where Android follows RFC 5724.

@@ -30,4 +30,25 @@ export const location: typeof source = {
     message: "Tunnels and garages block the signal. It usually returns under open sky.",
   },
   locating: "Finding your location…",
+  search: {
+    label: "Search address or highway",
+    hint: "Try a street and number, a CEP, a highway and km (BR-116 km 230), coordinates or a map link.",
+    emptyTitle: "No places found",
+    emptyMessage: "Search for the district or city, then adjust the pin on the map.",
+  },
+  lookup: {
+    lastResult: "Showing the last result",
+    slow: "The connection is slow.",
+  },
+  unnamedPin: "Point on the map",
+  detail: "Number, km or landmark",
+  pinHint: "To adjust it, tap the map or drag the pin.",
+  approximatePin: {
+    title: "This point is approximate",
+    message: "Tap the map or drag the pin to the exact spot.",
+    question: "Is the pin in the right spot?",
+    consequence: "The professional drives to the pin, and the fixed price depends on it.",
+    confirm: "Yes, it's here",
+    adjust: "Adjust the pin",
+  },
 };

@@ -28,4 +28,25 @@ export const location = {
     message: "Túneis e garagens bloqueiam o sinal. Ele costuma voltar a céu aberto.",
   },
   locating: "Buscando sua localização…",
+  search: {
+    label: "Buscar endereço ou rodovia",
+    hint: "Vale rua e número, CEP, rodovia com km (BR-116 km 230), coordenadas ou um link de mapa.",
+    emptyTitle: "Nenhum lugar encontrado",
+    emptyMessage: "Busque pelo bairro ou pela cidade e ajuste o pino no mapa.",
+  },
+  lookup: {
+    lastResult: "Mostrando o resultado anterior",
+    slow: "A conexão está lenta.",
+  },
+  unnamedPin: "Ponto no mapa",
+  detail: "Número, km ou referência",
+  pinHint: "Para ajustar, toque no mapa ou arraste o pino.",
+  approximatePin: {
+    title: "Este ponto é aproximado",
+    message: "Toque no mapa ou arraste o pino até o lugar exato.",
+    question: "O pino está no lugar certo?",
+    consequence: "O profissional vai até o pino, e o preço fechado depende dele.",
+    confirm: "Sim, é aqui",
+    adjust: "Ajustar o pino",
+  },
 };

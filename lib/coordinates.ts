@@ -7,3 +7,7 @@ const DECIMAL_COUNT = 5;
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(DECIMAL_COUNT)},${lng.toFixed(DECIMAL_COUNT)}`;
 }
+
+export function isSamePosition(first: Coordinates, second: Coordinates): boolean {
+  return first.lat === second.lat && first.lng === second.lng;
+}

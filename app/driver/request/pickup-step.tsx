@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { LocationAccessNotice, NoFixNotice } from "@/components/location/location-access-notice";
+import { PlaceRow } from "@/components/location/place-row";
+import { PlaceSearch } from "@/components/location/place-search";
+import { LocatingView } from "@/components/request/locating-view";
+import { PickupMap } from "@/components/request/pickup-map";
+import { StepHeader } from "@/components/request/step-header";
+import { useLocationAccess, usePositionQuery } from "@/hooks/use-location";
+import { useRequestDraft } from "@/hooks/use-request-draft";
+import { useToast } from "@/hooks/use-toast";
+import type { Service } from "@/lib/api/generated";
+
+export function PickupStep({
+  service,
+  onBack,
+}: {
+  service: Service;
+  onBack(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { draft, updatePickup } = useRequestDraft();
+  const { access } = useLocationAccess();
+  const gps = usePositionQuery("pickup");
+  const [focusRevision, setFocusRevision] = useState(0);
+
+  const isGpsUnavailable = gps.isError || (access !== undefined && access !== "granted");
+  const pin = draft.pickup.pin ?? (isGpsUnavailable ? undefined : gps.data);
+  const isSearchOnly = !pin && isGpsUnavailable;
+  const isSearchOpen = draft.pickup.searchText !== undefined;
+
+  async function movePinToGps(): Promise<void> {
+    updatePickup({ searchText: undefined });
+    const { isSuccess } = await gps.refetch();
+    if (!isSuccess) return showToast(t("location.noFix.title"));
+    updatePickup({ pin: undefined });
+    setFocusRevision((revision) => revision + 1);
+  }
+
+  function goBack(): void {
+    if (isSearchOpen && !isSearchOnly) updatePickup({ searchText: undefined });
+    else onBack();
+  }
+
+  const header = <StepHeader service={service} step="pickup" onBack={goBack} />;
+  if (isSearchOpen || isSearchOnly) {
+    return (
+      <PlaceSearch header={header} location={draft.pickup} position={pin} onChange={updatePickup}>
+        <LocationAccessNotice hint={t("request.pickup.searchInstead")} />
+        {access === "granted" && gps.isError && <NoFixNotice onRetry={movePinToGps} />}
+        {!isGpsUnavailable && (
+          <PlaceRow
+            icon="crosshairs-gps"
+            color="primaryText"
+            title={t("request.pickup.locate")}
+            onPress={movePinToGps}
+          />
+        )}
+      </PlaceSearch>
+    );
+  }
+  if (!pin)
+    return <LocatingView header={header} onSearch={() => updatePickup({ searchText: "" })} />;
+  return (
+    <PickupMap
+      header={header}
+      pin={pin}
+      focusRevision={focusRevision}
+      isLocating={gps.isFetching}
+      onLocate={access === "granted" ? movePinToGps : undefined}
+    />
+  );
+}
