@@ -22,12 +22,17 @@ export function useOwnReportsQuery(requestId: string): UseQueryResult<ProblemRep
   });
 }
 
+/** `onCreated` runs even when the user has left the screen meanwhile. */
 export function useCreateReportMutation(
   requestId: string,
+  onCreated: () => void,
 ): UseMutationResult<ProblemReport, Error, ReportInput> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: async (body) => (await createReport({ path: { id: requestId }, body })).data,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: [OWN_REPORTS_KEY, requestId] }),
+    onSuccess() {
+      void queryClient.invalidateQueries({ queryKey: [OWN_REPORTS_KEY, requestId] });
+      onCreated();
+    },
   });
 }

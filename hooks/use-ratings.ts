@@ -29,8 +29,10 @@ export function useRatingsQuery(
   });
 }
 
+/** `onSaved` runs even when the driver has left the screen meanwhile. */
 export function useSaveRatingMutation(
   request: ServiceRequest,
+  onSaved: () => void,
 ): UseMutationResult<Rating, Error, RatingInput> {
   const queryClient = useQueryClient();
   return useMutation({
@@ -40,6 +42,7 @@ export function useSaveRatingMutation(
       await queryClient.cancelQueries({ queryKey: getRequestKey(request.id) });
       cacheRequest(queryClient, { ...request, rating });
       void queryClient.invalidateQueries({ queryKey: REQUEST_LIST_KEY });
+      onSaved();
     },
   });
 }

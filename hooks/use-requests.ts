@@ -19,6 +19,7 @@ import {
   listRequests,
   type ListRequestsResponse,
   retryRequest,
+  type ServerEvents,
   type ServiceRequest,
 } from "@/lib/api/generated";
 import { PAGED_QUERY_OPTIONS, PERSISTED_QUERY_OPTIONS } from "@/lib/api/query-options";
@@ -83,13 +84,16 @@ export function useRequestListQuery(): UseInfiniteQueryResult<InfiniteData<ListR
   });
 }
 
-/** Refetches on each status event that is newer than the cache. */
-export function useRequestStatusEvents(): void {
+/** Refetches and calls `onChange` for each status event that is newer than the cache. */
+export function useRequestStatusEvents(
+  onChange: (event: ServerEvents["request:status"]) => void,
+): void {
   const queryClient = useQueryClient();
-  useRealtimeEvent("request:status", ({ requestId, version }) => {
-    const cached = getCachedRequest(queryClient, requestId);
-    if (cached && cached.version >= version) return;
+  useRealtimeEvent("request:status", (event) => {
+    const cached = getCachedRequest(queryClient, event.requestId);
+    if (cached && cached.version >= event.version) return;
     void queryClient.invalidateQueries({ queryKey: ACTIVE_REQUEST_KEY });
+    onChange(event);
   });
 }
 

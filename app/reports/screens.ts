@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from "@/app/navigation/screen-definition";
+import { ReportProblemScreen } from "./report-problem-screen";
 
-export const reportScreens: ScreenDefinition[] = [];
+export const reportScreens: ScreenDefinition[] = [
+  { name: "ReportProblem", component: ReportProblemScreen },
+];

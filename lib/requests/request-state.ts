@@ -1,4 +1,10 @@
-import type { RequestStatus, ServiceRequest, TimelineEntry, Tracking } from "@/lib/api/generated";
+import type {
+  RequestStatus,
+  RequestSummary,
+  ServiceRequest,
+  TimelineEntry,
+  Tracking,
+} from "@/lib/api/generated";
 
 const ACTIVE_JOB_STATUSES: RequestStatus[] = ["hired", "en_route", "arrived", "in_service"];
 const CANCELLABLE_STATUSES: RequestStatus[] = ["searching", "hired", "en_route"];
@@ -37,4 +43,9 @@ export function mergeRequest(
   if (!cached || received.version > cached.version) return received;
   if (received.version < cached.version) return cached;
   return { ...received, tracking: selectLatestTracking(cached.tracking, received.tracking) };
+}
+
+/** Whether the driver can give or edit a rating at `time`, in epoch milliseconds. */
+export function canRate({ status, rating }: RequestSummary, time: number): boolean {
+  return status === "completed" && (!rating || time < Date.parse(rating.editableUntil));
 }

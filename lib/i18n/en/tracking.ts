@@ -8,10 +8,9 @@ export const tracking: typeof source = {
   noPosition: "Waiting for the position",
   checkPlate: "Check the plate before handing over your key.",
   recenter: "Recentre the map",
-  paymentHint: "Pay the professional directly",
   copyPix: "Copy Pix code",
-  pixCopied: "Code copied. Paste it under Pix in your bank's app.",
-  details: "Request details",
+  pixCopied: "Code copied. When the job is done, paste it under Pix in your bank's app.",
+  details: "Details",
   share: {
     action: "Share",
     message: "Follow my roadside help on Pisca: {{url}}",
@@ -39,6 +38,7 @@ export const tracking: typeof source = {
   ended: {
     cancelled: "Request cancelled",
     hint: "Pisca charges nothing. If you still need help, send a new request.",
+    details: "See details",
     goHome: "Back to start",
   },
 };

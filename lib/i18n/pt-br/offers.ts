@@ -13,8 +13,7 @@ export const offers = {
   cheapest: "Menor preço",
   fastest: "Chega antes",
   verified: "Documentos verificados pelo Pisca",
-  summary: "{{name}}, {{price}}, chega em {{minutes}} min",
-  announcement: "Nova oferta: {{summary}}",
+  announcement: "Nova oferta: {{name}}, {{price}}, chega em {{minutes}} min",
   openHint: "Abre as fotos e as avaliações",
   detailTitle: "Oferta",
   truckPhoto: "Foto {{number}} do veículo de trabalho",
@@ -26,10 +25,13 @@ export const offers = {
   confirmTitle: "Contratar {{name}}?",
   confirmMessage: "O preço não muda. Você paga direto ao profissional, no fim do serviço.",
   confirm: "Confirmar contratação",
+  keepLooking: "Voltar às ofertas",
   cancel: "Cancelar pedido · grátis",
   expired: "Nenhum profissional disponível",
   expiredHint: "Procuramos num raio de {{radius}}. Tente de novo ou amplie a busca.",
   expiredAtLimitHint:
     "Procuramos num raio de {{radius}}, o maior possível. Tente de novo em instantes.",
+  timedOut: "O tempo para contratar acabou",
+  timedOutHint: "As ofertas valem enquanto a busca dura. Tente de novo para receber outras.",
   widen: "Ampliar para {{radius}}",
 };

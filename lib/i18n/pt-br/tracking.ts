@@ -6,10 +6,9 @@ export const tracking = {
   noPosition: "Aguardando a posição",
   checkPlate: "Confira a placa antes de entregar a chave.",
   recenter: "Centralizar o mapa",
-  paymentHint: "Pague direto ao profissional",
   copyPix: "Copiar código Pix",
-  pixCopied: "Código copiado. Cole em Pix Copia e Cola, no app do seu banco.",
-  details: "Detalhes do pedido",
+  pixCopied: "Código copiado. No fim do serviço, cole em Pix Copia e Cola no app do seu banco.",
+  details: "Detalhes",
   share: {
     action: "Compartilhar",
     message: "Acompanhe meu socorro pelo Pisca: {{url}}",
@@ -36,6 +35,7 @@ export const tracking = {
   ended: {
     cancelled: "Pedido cancelado",
     hint: "O Pisca não cobra nada. Se ainda precisar de ajuda, faça um novo pedido.",
+    details: "Ver detalhes",
     goHome: "Voltar ao início",
   },
 };

@@ -1,0 +1,118 @@
+import type { Page } from "@playwright/test";
+import type { Offer } from "@/lib/api/generated";
+import {
+  BEST_RATED_OFFER,
+  CHEAPEST_OFFER,
+  createOfferList,
+  createRequestSetup,
+  createServiceRequest,
+  EMPTY_RATING_PAGE,
+  EXPIRED_REQUEST,
+  FASTEST_OFFER,
+  LONGEST_PROFESSIONAL,
+  RESTARTED_REQUEST,
+} from "@/test/fixtures/activity";
+import {
+  type ApiStubs,
+  createErrorReply,
+  NETWORK_ERROR,
+  NO_RESPONSE,
+} from "@/test/support/fake-api";
+import { goOffline, type Scene, tap } from "../scene";
+
+const OFFERS = [FASTEST_OFFER, BEST_RATED_OFFER, CHEAPEST_OFFER];
+const LONGEST_OFFERS: Offer[] = [
+  { ...BEST_RATED_OFFER, priceCents: 1_234_500, etaMin: 128, professional: LONGEST_PROFESSIONAL },
+  {
+    ...FASTEST_OFFER,
+    priceCents: 1_300_000,
+    etaMin: 150,
+    professional: { ...FASTEST_OFFER.professional, ratingAverage: null, ratingCount: 0 },
+  },
+];
+
+function createSetup(offers: Offer[], api: ApiStubs = {}, request = createServiceRequest()) {
+  return createRequestSetup(request, {
+    "GET /requests/{id}/offers": createOfferList(offers),
+    ...api,
+  });
+}
+
+function openOffer(page: Page) {
+  return tap(page, /^Guincho Bandeirante/);
+}
+
+async function hireOffer(page: Page) {
+  await tap(page, "Contratar Guincho Bandeirante");
+  await tap(page, "Confirmar contratação");
+}
+
+export const scenes: Scene[] = [
+  { name: "offers", isMainFlow: true, ...createSetup(OFFERS) },
+  { name: "offers-searching", isMainFlow: true, ...createSetup([]) },
+  {
+    name: "offers-notifications-denied",
+    ...createSetup([]),
+    device: { notificationPermission: "denied" },
+  },
+  { name: "offers-longest", isMainFlow: true, ...createSetup(LONGEST_OFFERS) },
+  { name: "offers-offline", ...createSetup(OFFERS), prepare: goOffline },
+  {
+    name: "offers-error",
+    ...createSetup([], { "GET /requests/{id}/offers": createErrorReply("internal_error") }),
+  },
+  { name: "offers-restarted", ...createSetup([FASTEST_OFFER], {}, RESTARTED_REQUEST) },
+  {
+    name: "offers-cancel",
+    ...createSetup(OFFERS),
+    prepare: (page) => tap(page, /^Cancelar pedido/),
+  },
+  {
+    name: "offers-hire",
+    isMainFlow: true,
+    ...createSetup(OFFERS),
+    prepare: (page) => tap(page, "Contratar Reboque Mooca"),
+  },
+  {
+    name: "offers-hire-submitting",
+    ...createSetup(OFFERS, { "POST /requests/{id}/hire": NO_RESPONSE }),
+    prepare: hireOffer,
+  },
+  {
+    name: "offers-hire-offline",
+    ...createSetup(OFFERS, { "POST /requests/{id}/hire": NETWORK_ERROR }),
+    prepare: hireOffer,
+  },
+  {
+    name: "offers-hire-unavailable",
+    ...createSetup(OFFERS, { "POST /requests/{id}/hire": createErrorReply("offer_unavailable") }),
+    prepare: hireOffer,
+  },
+  { name: "offers-detail", isMainFlow: true, ...createSetup(OFFERS), prepare: openOffer },
+  {
+    name: "offers-detail-ratings",
+    ...createSetup(OFFERS),
+    async prepare(page) {
+      await openOffer(page);
+      await page.getByText("Luciana").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "offers-detail-unrated",
+    ...createSetup(OFFERS, { "GET /professionals/{id}/ratings": EMPTY_RATING_PAGE }),
+    prepare: openOffer,
+  },
+  {
+    name: "offers-detail-error",
+    ...createSetup(OFFERS, {
+      "GET /professionals/{id}": NO_RESPONSE,
+      "GET /professionals/{id}/ratings": NETWORK_ERROR,
+    }),
+    prepare: openOffer,
+  },
+  { name: "offers-expired", isMainFlow: true, ...createRequestSetup(EXPIRED_REQUEST) },
+  {
+    name: "offers-expired-widest",
+    ...createRequestSetup({ ...EXPIRED_REQUEST, searchRadiusKm: 100, nextSearchRadiusKm: null }),
+  },
+];
