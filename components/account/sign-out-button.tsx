@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { useSignOutMutation } from "@/hooks/use-auth";
+import { useStatusQueue } from "@/hooks/use-status-queue";
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOutMutation();
+  const hasUnsentChanges = useStatusQueue().changes.length > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -19,7 +21,7 @@ export function SignOutButton(): ReactElement {
       <ConfirmDialog
         isVisible={isConfirming}
         title={t("account.signOut.title")}
-        message={t("account.signOut.message")}
+        message={t(hasUnsentChanges ? "account.signOut.unsentTaps" : "account.signOut.message")}
         confirmLabel={t("account.signOut.confirm")}
         isBusy={signOut.isPending}
         onConfirm={signOut.mutate}

@@ -1,1 +1,25 @@
-export const earnings = {};
+export const earnings = {
+  title: "Ganhos",
+  periods: { today: "Hoje", week: "Semana", month: "Mês" },
+  received: {
+    today: "Recebido hoje",
+    week: "Recebido nesta semana",
+    month: "Recebido neste mês",
+  },
+  last7Days: "{{amount}} em 7 dias",
+  chartTitles: { today: "Últimos 7 dias", week: "Por dia da semana", month: "Por dia do mês" },
+  bestDay: "Melhor dia: {{amount}}",
+  jobCount_zero: "Nenhum serviço",
+  jobCount_one: "{{count}} serviço",
+  jobCount_other: "{{count}} serviços",
+  byMethod: "Por forma de pagamento",
+  jobsToday: "Serviços hoje",
+  yourRating: "Sua nota",
+  unrated: "Sem nota",
+  recentJobs: "Últimos serviços",
+  seeAll: "Ver todos",
+  allJobs: "Todos os serviços",
+  emptyTitle: "Nenhum serviço ainda",
+  emptyMessage: "Os serviços que você fizer aparecem aqui.",
+  ratingsTitle: "Avaliações",
+};
