@@ -53,7 +53,7 @@ export async function createDocument(
   return document;
 }
 
-/** Removes each file before its row is deleted for good, so a failed run can be repeated. */
+/** A row's deletion commits after its file is removed, so a failed run can be repeated. */
 export async function deleteDocuments(context: AppContext, condition: SQL): Promise<void> {
   const candidates = await context.database
     .select({ id: documents.id })

@@ -8,7 +8,7 @@ import { reviewActionSchema } from "../review/review-actions";
 import { userSchema } from "../users/schemas";
 import { vehicleSchema } from "../vehicles/schemas";
 
-/** Its picks are what keeps other people's names and words out of the export. */
+/** Parsing with it removes other people's names and text from the rows of exportUserData. */
 export const dataExportSchema = z
   .object({
     exportedAt: timestampSchema,

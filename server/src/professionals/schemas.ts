@@ -16,6 +16,9 @@ const MAX_PER_KM_CENTS = 20_000;
 const MAX_INSTANT_QUOTE_PICKUP_KM = 100;
 const MAX_INSTANT_QUOTE_TOW_KM = 500;
 
+// The registered name of many sole traders (MEI) ends in their CPF, and drivers see the legal name.
+const TRAILING_CPF = / \d{3}\.?\d{3}\.?\d{3}-?\d{2}$/;
+
 /** Returns each `selected` value once, in the order of `catalog`. */
 function sortByCatalog<Value>(selected: Value[], catalog: readonly Value[]): Value[] {
   return catalog.filter((value) => selected.includes(value));
@@ -23,7 +26,7 @@ function sortByCatalog<Value>(selected: Value[], catalog: readonly Value[]): Val
 
 export const applicationInputSchema = z
   .object({
-    legalName: personNameSchema,
+    legalName: personNameSchema.overwrite((name) => name.replace(TRAILING_CPF, "")),
     taxId: taxIdSchema,
     truckType: truckTypeSchema,
     truckPlate: plateSchema,
@@ -79,7 +82,7 @@ export const settingsInputSchema = settingsSchema
 
 export type SettingsInput = z.infer<typeof settingsInputSchema>;
 
-export const professionalStatusSchema = z
+const professionalStatusSchema = z
   .enum(["pending", "approved", "rejected", "suspended"])
   .meta({ id: "ProfessionalStatus" });
 

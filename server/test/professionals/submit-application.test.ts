@@ -36,6 +36,14 @@ describe("a first application", () => {
     });
   });
 
+  it("removes the CPF from a sole trader's registered name", async () => {
+    const applicant = await createApplicationDraft();
+
+    const response = await applicant.submitApplication({ legalName: "OTAVIO PIRES 52998224725" });
+
+    expect(response.body.legalName).toBe("OTAVIO PIRES");
+  });
+
   it("keeps the order of the truck photos", async () => {
     const applicant = await createApplicationDraft();
     const truckPhotoIds = [

@@ -131,6 +131,12 @@ describe("the share page in Chromium", () => {
     expect(await getHeadline(page)).toBe(expectedHeadline);
   });
 
+  it("loads its font from the server", async () => {
+    const page = await openPage("/share/unknown");
+
+    expect(await page.evaluate("document.fonts.load('1rem Inter')")).toHaveLength(1);
+  });
+
   it("switches the language with its link", async () => {
     const page = await openPage((await createSharedJob()).pagePath);
 

@@ -17,6 +17,7 @@ async function fetchPage() {
 
 async function refreshPage() {
   const page = await fetchPage().catch(() => null);
+  // The error page of a proxy has no #job.
   const content = page?.querySelector("#job");
   connectionNotice.hidden = Boolean(content);
   if (content) {

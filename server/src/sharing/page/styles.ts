@@ -53,7 +53,7 @@ main { display: flex; flex: 1; flex-direction: column; gap: 12px; }
 .tone-neutral { background: var(--surface-variant); color: var(--on-surface-variant); }
 
 .card { padding: 16px; border: 1px solid var(--outline); border-radius: 16px; background: var(--surface); }
-.timeline { display: flex; padding-inline: 4px; list-style: none; }
+.timeline { display: flex; margin: 0 -8px 12px; padding: 0; letter-spacing: -0.01em; list-style: none; }
 .timeline li {
   position: relative; display: grid; flex: 1; align-content: start; justify-items: center; gap: 6px;
   color: var(--on-surface-variant); font-size: 0.75rem; text-align: center;
@@ -68,7 +68,7 @@ main { display: flex; flex: 1; flex-direction: column; gap: 12px; }
 .step svg { width: 1rem; height: 1rem; }
 [aria-current] .step { background: var(--primary); color: var(--on-primary); }
 @media (max-width: 22em) {
-  .timeline { flex-direction: column; gap: 8px; padding-inline: 16px; }
+  .timeline { flex-direction: column; gap: 8px; margin-inline: 16px; }
   .timeline li { display: flex; align-items: center; gap: 12px; font-size: 0.875rem; }
   .timeline li + li::before { content: none; }
 }

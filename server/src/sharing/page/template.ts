@@ -31,7 +31,7 @@ export const TEMPLATE = `<!doctype html>
       </section>
 
       {{#if steps}}
-        <ol class="card timeline">
+        <ol class="timeline">
           {{#each steps}}
             <li {{#if isReached}}class="reached"{{/if}} {{#if isCurrent}}aria-current="step"{{/if}}>
               {{#if isDone}}
