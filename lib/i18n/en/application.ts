@@ -55,6 +55,7 @@ export const application: typeof source = {
       message: "The details must match the documents.",
     },
   },
+  name: "Name",
   legalName: "Company or person name",
   taxId: "CPF or CNPJ",
   baseCity: "Base city",
@@ -81,7 +82,8 @@ export const application: typeof source = {
   resubmit: "Resubmit",
   submitted: "Application sent",
   saved: "Application updated",
-  discardChanges: "Discard changes",
+  unsavedEdits: "You have unsaved changes.",
+  discardEdits: "Discard changes",
   reviewWarning: {
     notice: "Changing the name, CPF or CNPJ, truck or photos sends the application back to review.",
     title: "Go back to review?",

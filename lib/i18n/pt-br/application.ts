@@ -52,6 +52,7 @@ export const application = {
       message: "Os dados precisam bater com os documentos.",
     },
   },
+  name: "Nome",
   legalName: "Nome ou razão social",
   taxId: "CPF ou CNPJ",
   baseCity: "Cidade-base",
@@ -78,7 +79,8 @@ export const application = {
   resubmit: "Reenviar para análise",
   submitted: "Cadastro enviado",
   saved: "Cadastro atualizado",
-  discardChanges: "Descartar alterações",
+  unsavedEdits: "Você tem alterações não salvas.",
+  discardEdits: "Descartar alterações",
   reviewWarning: {
     notice: "Mudar nome, CPF ou CNPJ, caminhão ou fotos manda o cadastro de volta para análise.",
     title: "Voltar para análise?",

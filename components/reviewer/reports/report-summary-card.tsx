@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { OutcomePill } from "@/components/reports/report-card";
+import { RecordAge } from "@/components/reviewer/record-age";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Text } from "@/components/ui/text";
+import type { IconName } from "@/constants/icons";
+import type { ReportCategory, ReportSummary } from "@/lib/api/generated";
+import { formatMoney } from "@/lib/i18n/format";
+import { navigateTo } from "@/lib/navigation/navigation";
+import { formatReportParties } from "@/lib/review/format";
+import type { ColorName } from "@/theme.config";
+
+const CATEGORY_ICONS: Record<ReportCategory, { icon: IconName; color: ColorName }> = {
+  overcharge: { icon: "cash-plus", color: "warning" },
+  no_show: { icon: "clock-alert-outline", color: "info" },
+  damage: { icon: "car-wrench", color: "primaryText" },
+  unsafe_conduct: { icon: "alert-octagon", color: "error" },
+  other: { icon: "message-alert", color: "tertiary" },
+};
+
+export function ReportSummaryCard({ report }: { report: ReportSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card
+      onPress={() => navigateTo({ name: "ReportReview", params: { reportId: report.id } })}
+      className="gap-3"
+    >
+      <View className="flex-row items-center gap-3">
+        <IconTile {...CATEGORY_ICONS[report.category]} />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{t(`reports.categories.${report.category}`)}</Text>
+          <Text variant="small" color="onSurfaceVariant">
+            {t(`catalog.services.${report.service}`)} · {formatMoney(report.priceCents)} ·{" "}
+            <RecordAge timestamp={report.createdAt} />
+          </Text>
+        </View>
+        <Icon name="chevron-right" color="onSurfaceVariant" size={22} />
+      </View>
+      {report.description ? (
+        <Text variant="small" numberOfLines={2}>
+          {report.description}
+        </Text>
+      ) : null}
+      <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-outline pt-3">
+        <Text variant="caption" color="onSurfaceVariant" className="max-w-full">
+          {formatReportParties(report)}
+        </Text>
+        {report.outcome && <OutcomePill outcome={report.outcome} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ReasonSheet } from "@/components/reviewer/reason-sheet";
+import { RecordAge } from "@/components/reviewer/record-age";
+import { ReviewedJobRow } from "@/components/reviewer/reviewed-job-row";
+import { RouteSummary } from "@/components/route-summary";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DetailRow } from "@/components/ui/detail-row";
+import { useCloseJobAsReviewerMutation } from "@/hooks/use-review-users";
+import type { ReviewedJob } from "@/lib/api/generated";
+import { formatMoney } from "@/lib/i18n/format";
+import { isRequestActive } from "@/lib/requests/request-state";
+import { formatPartyName } from "@/lib/review/format";
+
+function ActiveJobDetails({ job }: { job: ReviewedJob }): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useCloseJobAsReviewerMutation(job.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { pickup, dropoff } = job;
+  return (
+    <>
+      <DetailRow
+        label={t("reviewer.jobs.lastChange")}
+        value={<RecordAge timestamp={job.statusChangedAt} />}
+      />
+      {pickup && (
+        <RouteSummary
+          pickup={{ title: pickup.address, subtitle: pickup.area }}
+          dropoff={dropoff && { title: dropoff.address, subtitle: dropoff.area }}
+        />
+      )}
+      <Button
+        label={t("reviewer.decisions.closeJob.title")}
+        icon="stop-circle-outline"
+        variant="secondary"
+        size="touchTarget"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ReasonSheet
+          decision="closeJob"
+          recordId={job.id}
+          mutation={mutation}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A job of the reviewed user. An active one can be closed from here. */
+export function UserJobCard({ job }: { job: ReviewedJob }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-2.5">
+      <ReviewedJobRow job={job} />
+      <DetailRow label={t("reviewer.roles.driver")} value={formatPartyName(job.driver.name)} />
+      {job.professional && (
+        <DetailRow
+          label={t("reviewer.roles.professional")}
+          value={formatPartyName(job.professional.name)}
+        />
+      )}
+      {job.priceCents !== null && (
+        <DetailRow label={t("reviewer.jobs.agreedPrice")} value={formatMoney(job.priceCents)} />
+      )}
+      {isRequestActive(job.status) && <ActiveJobDetails job={job} />}
+    </Card>
+  );
+}
