@@ -1,4 +1,4 @@
-import { asc, eq } from "drizzle-orm";
+import { and, asc, eq, ne } from "drizzle-orm";
 import { z } from "zod";
 import type { AppContext } from "../context";
 import { coordinatesSchema } from "../core/coordinates";
@@ -54,10 +54,13 @@ export async function exportRequestData(
   return {
     requests: await selectSummaries(context, eq(requests.driverId, userId), "createdAt"),
     jobs: await selectSummaries(context, eq(requests.professionalId, userId), "statusChangedAt"),
+    // The reasons that a reviewer gave are about other people.
     statusChanges: await database
       .select()
       .from(requestTransitions)
-      .where(eq(requestTransitions.actorId, userId))
+      .where(
+        and(eq(requestTransitions.actorId, userId), ne(requestTransitions.actorRole, "reviewer")),
+      )
       .orderBy(asc(requestTransitions.at), asc(requestTransitions.version)),
     invitations: await database
       .select()
