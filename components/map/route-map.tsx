@@ -25,12 +25,15 @@ interface RouteMapProps extends Partial<
 > {
   /** The camera fits these points whenever their values change. */
   focus: Coordinates[];
+  /** A new value fits `focus` again, although its points are the same. */
+  focusRevision?: number;
   markers?: RouteMapMarker[];
 }
 
 /** The map in Pisca's style. It fills its parent. */
 export function RouteMap({
   focus,
+  focusRevision,
   markers = [],
   circles = [],
   isInteractive = true,
@@ -43,8 +46,11 @@ export function RouteMap({
   const { top, bottom } = use(MapInsetsContext);
 
   // Compared by value, so that a render with equal points leaves the camera where the user put it.
-  const focusJson = JSON.stringify(focus, ["lat", "lng"]);
-  const stableFocus = useMemo((): Coordinates[] => JSON.parse(focusJson), [focusJson]);
+  const focusJson = JSON.stringify({
+    points: focus.map(({ lat, lng }) => ({ lat, lng })),
+    focusRevision,
+  });
+  const stableFocus = useMemo((): Coordinates[] => JSON.parse(focusJson).points, [focusJson]);
   const focusPadding = useMemo(
     () => ({
       top: top + FOCUS_MARGIN,
