@@ -1,12 +1,11 @@
-import { promisify } from "node:util";
 import { type Request, type RequestHandler, Router } from "express";
 import { type Authenticator, createAuthenticator } from "../../auth/authenticator";
 import type { AppContext } from "../../context";
 import { type Actor, assertAccess } from "../access";
 import { getClientNetwork } from "../rate-limits/client-network";
 import { parseInput } from "../validation/parse-input";
+import { parseBody } from "./body-parser";
 import type { Route } from "./define-route";
-import { parseJsonBody } from "./json-body";
 
 /** Applies the rate limits and the route's access rule, before any of the body is read. */
 async function authorizeRequest(
@@ -31,12 +30,10 @@ function createRouteHandler(
   authenticate: Authenticator,
   route: Route,
 ): RequestHandler {
-  const parseBody = promisify(route.bodyParser?.middleware ?? parseJsonBody);
-
   return async (httpRequest, httpResponse) => {
     const context = { ...serverContext, logger: httpResponse.locals.logger };
     const actor = await authorizeRequest(context, authenticate, route, httpRequest);
-    if (route.body) await parseBody(httpRequest, httpResponse);
+    if (route.body) await parseBody(httpRequest, httpResponse, route.bodyParser);
 
     const result = await route.handle({
       context,

@@ -1,7 +1,8 @@
-import type { Request, RequestHandler, Response } from "express";
+import type { Request, Response } from "express";
 import type { z } from "zod";
 import type { AppContext } from "../../context";
 import type { AccessRule, Actor } from "../access";
+import type { BodyParser } from "./body-parser";
 
 type Access = AccessRule | "public";
 type OptionalSchema = z.ZodType | undefined;
@@ -29,7 +30,7 @@ export interface Route<
   headers?: Headers;
   body?: Body;
   /** Replaces the JSON body parser, for example with a multipart one. It runs after the access check. */
-  bodyParser?: { contentType: string; middleware: RequestHandler };
+  bodyParser?: BodyParser;
   /** Filters the handler's result. Without it the response is 204. */
   response?: Output;
   /** For a response that is not JSON: the handler sends it through `httpResponse`. */

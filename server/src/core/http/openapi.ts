@@ -7,6 +7,7 @@ import {
 } from "zod-openapi";
 import type { ApiModule } from "../api-module";
 import { errorBodySchema } from "../errors";
+import { JSON_BODY_PARSER } from "./body-parser";
 import type { Route } from "./define-route";
 
 const NO_PARAMETERS = z.object({});
@@ -30,7 +31,7 @@ function describeSuccess({
 }
 
 function describeOperation(route: Route): ZodOpenApiOperationObject {
-  const bodyContentType = route.bodyParser?.contentType ?? "application/json";
+  const bodyContentType = (route.bodyParser ?? JSON_BODY_PARSER).contentType;
   return {
     operationId: route.operationId,
     summary: route.summary,

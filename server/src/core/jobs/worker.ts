@@ -19,7 +19,8 @@ function createTask(context: AppContext, handler: JobHandler): Task {
       context.metrics.jobCount.inc({ name, outcome: "success" });
     } catch (error) {
       context.metrics.jobCount.inc({ name, outcome: "failure" });
-      logger.error({ error, attemptCount: job.attempts }, "Job failed");
+      const level = isConnectionFailure(error) ? "warn" : "error";
+      logger[level]({ error, attemptCount: job.attempts }, "Job failed");
       // graphile-worker stores the message, and the original can hold query parameters.
       throw new Error(serializeError(error).message);
     }
