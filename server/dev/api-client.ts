@@ -1,5 +1,5 @@
 export interface ApiCall {
-  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  method: string;
   path: string;
   body?: object;
   headers?: Record<string, string>;
@@ -23,14 +23,15 @@ export class ApiClient {
 
   /** `Result` is the caller's statement of the response type; dates arrive as strings. */
   async send<Result = unknown>({ method, path, body, headers }: ApiCall): Promise<Result> {
+    const isMultipart = body instanceof FormData;
     const response = await fetch(this.serverUrl + path, {
       method,
       headers: {
-        "Content-Type": "application/json",
+        ...(!isMultipart && { "Content-Type": "application/json" }),
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
         ...headers,
       },
-      body: body && JSON.stringify(body),
+      body: isMultipart ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) {

@@ -24,13 +24,20 @@ export async function runStep(simulation: Simulation, step: () => Promise<unknow
   }
 }
 
+export async function readVerificationCode(
+  client: ApiClient,
+  phone: string,
+): Promise<string | undefined> {
+  const { text } = await client.get<{ text: string }>(
+    `/dev/sms?phone=${encodeURIComponent(phone)}`,
+  );
+  return text.match(/\d{6}/)?.[0];
+}
+
 export async function signIn({ serverUrl }: Simulation, phone: string): Promise<ApiClient> {
   const anonymous = new ApiClient(serverUrl);
   await anonymous.post("/auth/code", { phone });
-  const { text } = await anonymous.get<{ text: string }>(
-    `/dev/sms?phone=${encodeURIComponent(phone)}`,
-  );
-  const code = text.match(/\d{6}/)?.[0];
+  const code = await readVerificationCode(anonymous, phone);
   const { token } = await anonymous.post<{ token: string }>("/auth/verify", { phone, code });
   return new ApiClient(serverUrl, token);
 }
