@@ -1,5 +1,6 @@
 import {
   type QueryClient,
+  type QueryFunctionContext,
   queryOptions,
   useQuery,
   useQueryClient,
@@ -11,9 +12,12 @@ import { PERSISTED_QUERY_OPTIONS } from "@/lib/api/query-options";
 import { applyStatusChange, isInProgress } from "@/lib/jobs/job-status";
 import { useStatusQueue } from "./use-status-queue";
 
-async function fetchCurrentJob(cachedJob: Job | null): Promise<Job | null> {
+async function fetchCurrentJob({ client, queryKey }: QueryFunctionContext): Promise<Job | null> {
   const { job: activeJob } = (await getActiveJob()).data;
   if (activeJob) return activeJob;
+
+  // Read after the call, since the outcome may have been dismissed during it.
+  const cachedJob = client.getQueryData<Job | null>(queryKey) ?? null;
   if (!cachedJob || !isInProgress(cachedJob)) return cachedJob;
 
   try {
@@ -29,7 +33,7 @@ async function fetchCurrentJob(cachedJob: Job | null): Promise<Job | null> {
 export const currentJobQuery = queryOptions({
   ...PERSISTED_QUERY_OPTIONS,
   queryKey: ["current-job"],
-  queryFn: ({ client, queryKey }) => fetchCurrentJob(client.getQueryData<Job>(queryKey) ?? null),
+  queryFn: fetchCurrentJob,
 });
 
 /** Also discards a fetch that is under way, whose response would be older than the update. */

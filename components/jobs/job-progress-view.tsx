@@ -54,7 +54,17 @@ export function JobProgressView({ job, nextStage, onAdvance }: JobProgressViewPr
           <JobOptionsButton job={job} />
         </View>
       }
-      footer={<StageButton key={nextStage} stage={nextStage} onPress={onAdvance} />}
+      footer={
+        <>
+          <View className="flex-row flex-wrap gap-3">
+            {destination && <NavigateButton destination={destination} />}
+            {job.driver.phone ? (
+              <CallButton phone={job.driver.phone} variant="secondary" className="min-w-32 grow" />
+            ) : null}
+          </View>
+          <StageButton key={nextStage} stage={nextStage} onPress={onAdvance} />
+        </>
+      }
     >
       <UnsentChangesNotice />
       <LocationAccessNotice hint={t("jobs.active.locationHint")} />
@@ -65,12 +75,6 @@ export function JobProgressView({ job, nextStage, onAdvance }: JobProgressViewPr
         <JobTimeline status={job.status} />
       </View>
       <DriverRow job={job} />
-      <View className="flex-row flex-wrap gap-3">
-        {destination && <NavigateButton destination={destination} />}
-        {job.driver.phone ? (
-          <CallButton phone={job.driver.phone} variant="secondary" className="grow" />
-        ) : null}
-      </View>
     </MapScreen>
   );
 }

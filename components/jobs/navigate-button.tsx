@@ -22,7 +22,7 @@ export function NavigateButton({ destination }: { destination: RequestLocation }
         label={t("jobs.active.navigate")}
         icon="navigation-variant"
         variant="secondary"
-        className="grow"
+        className="min-w-32 grow"
         onPress={openMapsApp}
       />
       <MissingAppDialog

@@ -22,7 +22,7 @@ export function isInProgress(job: Job | null | undefined): boolean {
 export function applyStatusChange(job: Job, change: StatusChange): Job {
   const { requestId, status, paymentMethod } = change;
   if (job.id !== requestId || !isInProgress(job)) return job;
-  if (!paymentMethod) return { ...job, status };
+  if (!paymentMethod) return { ...job, status, closableAt: null };
   return {
     ...job,
     status,

@@ -19,6 +19,7 @@ const TASK_NAME = "location-tracking";
 const FIX_JITTER_MS = SECOND_MS;
 
 interface TrackingSession extends TrackingOptions {
+  /** The latest fix from the task. It is undefined before the first one and after an error. */
   lastFix?: LocationObject;
   lastReportTime: number;
   fallbackTimer?: ReturnType<typeof setTimeout>;
@@ -26,8 +27,8 @@ interface TrackingSession extends TrackingOptions {
 
 let activeSession: TrackingSession | undefined;
 
-/** Android refuses a start in the background; the fallback timer then tries again. */
-async function startUpdates({ notification, onError }: TrackingSession): Promise<void> {
+/** Android refuses a start in the background; the fallback timer then reports and tries again. */
+async function startUpdates({ notification }: TrackingSession): Promise<void> {
   await startLocationUpdatesAsync(TASK_NAME, {
     accuracy: Accuracy.High,
     timeInterval: TRACKING_INTERVAL_MS,
@@ -40,7 +41,7 @@ async function startUpdates({ notification, onError }: TrackingSession): Promise
       notificationBody: notification.body,
       killServiceOnDestroy: true,
     },
-  }).catch(() => onError());
+  }).catch(() => undefined);
 }
 
 async function stopUpdates(): Promise<void> {
@@ -68,9 +69,10 @@ function scheduleFallback(session: TrackingSession): void {
   clearTimeout(session.fallbackTimer);
   session.fallbackTimer = setTimeout(async () => {
     scheduleFallback(session);
-    session.lastFix = await getFallbackFix(session).catch(() => session.lastFix);
-    if (session !== activeSession) return;
-    if (session.lastFix) await reportFix(session, session.lastFix);
+    const fix = await getFallbackFix(session).catch(() => undefined);
+    // The tracker may have stopped or reported while it waited for the fix.
+    if (session !== activeSession || !isReportDue(session)) return;
+    if (fix) await reportFix(session, fix);
     else session.onError();
   }, TRACKING_INTERVAL_MS + FIX_JITTER_MS);
 }

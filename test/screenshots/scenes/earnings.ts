@@ -4,6 +4,7 @@ import {
   createCancelledJob,
   createJob,
   createJobStubs,
+  ERASED_JOB_DETAILS,
   LONGEST_JOB_DETAILS,
 } from "@/test/fixtures/jobs";
 import { PROFESSIONAL } from "@/test/fixtures/users";
@@ -52,15 +53,7 @@ export const scenes: Scene[] = [
   {
     ...jobDetail,
     name: "job-detail-erased",
-    api: createJobStubs(
-      createJob("completed", {
-        vehicle: null,
-        pickup: null,
-        dropoff: null,
-        route: null,
-        driver: { name: null, phone: null },
-      }),
-    ),
+    api: createJobStubs(createJob("completed", ERASED_JOB_DETAILS)),
   },
   ...listQueryScenes(ratings, "GET /professionals/{id}/ratings"),
   {
