@@ -1,6 +1,11 @@
 import Papa from "papaparse";
 import { z } from "zod";
-import { type Coordinates, latitudeSchema, longitudeSchema } from "../../src/core/coordinates";
+import {
+  calculateStraightLineKm,
+  type Coordinates,
+  latitudeSchema,
+  longitudeSchema,
+} from "../../src/core/coordinates";
 import { normalizeName } from "../../src/geodata/normalize-name";
 
 export interface ReferenceRoute {
@@ -53,7 +58,13 @@ function convertRow(header: string[], cells: string[], rowNumber: number): Refer
     );
   }
   const { fromLat, fromLng, toLat, toLng, roadKm } = result.data;
-  return { from: { lat: fromLat, lng: fromLng }, to: { lat: toLat, lng: toLng }, roadKm };
+  const route = { from: { lat: fromLat, lng: fromLng }, to: { lat: toLat, lng: toLng }, roadKm };
+  if (roadKm < calculateStraightLineKm(route.from, route.to) / 2) {
+    throw new Error(
+      `Row ${rowNumber}: roadKm ${roadKm} is less than half the straight line; use km without a thousands separator`,
+    );
+  }
+  return route;
 }
 
 /** Ignores rows above the header, empty rows and other columns. */

@@ -4,12 +4,12 @@ import type { Coordinates } from "../core/coordinates";
 import { toGeography } from "../core/database/columns";
 import { coverageAreas } from "../coverage/tables";
 import type { Area } from "./describe-area";
-import { isShortWord, type QueryTerm } from "./query-terms";
-import { buildTermsQuery, buildVicinityQuery } from "./search-index";
+import { buildExactQuery, buildIndexQueries } from "./lexemes";
+import type { QueryTerm } from "./query-terms";
 import { type PlaceRow, places } from "./tables";
 
 /** Bounds the work for a word as common as "José"; the next word that is typed narrows the search. */
-const MAX_SCANNED_ROW_COUNT = 500;
+export const MAX_SCANNED_ROW_COUNT = 500;
 const MAX_CANDIDATE_COUNT_PER_SCOPE = 40;
 
 export type Candidate = Pick<PlaceRow, "id" | "kind" | "name" | "nameTerms"> & Area & Coordinates;
@@ -20,29 +20,39 @@ export interface CandidateFilter {
   isAreaSearch?: boolean;
 }
 
-/** Returns one query for each scope: cities, districts, the other places anywhere, and those nearby. */
-function selectScopes(terms: QueryTerm[], { position, isAreaSearch }: CandidateFilter): SQL[] {
-  const termsQuery = buildTermsQuery(terms);
-  const areas = ["city", "district"].map(
-    (kind) =>
-      sql`select * from ${places} where kind = ${kind} and search_vector @@ ${termsQuery}::tsquery`,
-  );
-  const longTerms = terms.filter(({ typed }) => !isShortWord(typed));
-  if (isAreaSearch || longTerms.length === 0) return areas;
+function selectMatches(condition: SQL): SQL {
+  return sql`select id, kind, name, name_terms, district, ibge_code, location from ${places} where ${condition}`;
+}
 
-  const indexQueries = [buildTermsQuery(longTerms)];
-  if (position)
-    indexQueries.push(`${buildTermsQuery(longTerms)} & ${buildVicinityQuery(position)}`);
-  // ts_match_vq is @@ without the index. The materialized query keeps the limit from causing a table scan.
-  const otherPlaces = indexQueries.map(
-    (indexQuery) => sql`
-      with matches as materialized (
-        select id, kind, name, name_terms, district, ibge_code, location from ${places}
-        where kind not in ('city', 'district') and search_vector @@ ${indexQuery}::tsquery
-          and ts_match_vq(search_vector, ${termsQuery}::tsquery))
-      select * from matches limit ${MAX_SCANNED_ROW_COUNT}`,
+/** Searches near the user only if the search of the whole country was cut off. */
+function selectStreetLevelMatches(
+  exactQuery: string,
+  indexQueries: { anywhere: string; nearby?: string },
+): SQL {
+  // ts_match_vq is @@ without the index. Materializing keeps the limit from causing a table scan.
+  const selectFirstMatches = (indexQuery: string): SQL => sql`
+    with matches as materialized (${selectMatches(sql`kind not in ('city', 'district')
+      and search_vector @@ ${indexQuery}::tsquery and ts_match_vq(search_vector, ${exactQuery}::tsquery)`)})
+    select * from matches limit ${MAX_SCANNED_ROW_COUNT}`;
+
+  const anywhere = selectFirstMatches(indexQueries.anywhere);
+  if (!indexQueries.nearby) return anywhere;
+  return sql`
+    with anywhere as (${anywhere})
+    select * from anywhere
+    union all
+    select * from (${selectFirstMatches(indexQueries.nearby)}) nearby
+    where (select count(*) from anywhere) = ${MAX_SCANNED_ROW_COUNT} and id not in (select id from anywhere)`;
+}
+
+/** Cities, districts and other places are shortlisted separately, so no kind crowds out another. */
+function selectScopes(terms: QueryTerm[], { position, isAreaSearch }: CandidateFilter): SQL[] {
+  const exactQuery = buildExactQuery(terms);
+  const areas = ["city", "district"].map((kind) =>
+    selectMatches(sql`kind = ${kind} and search_vector @@ ${exactQuery}::tsquery`),
   );
-  return [...areas, ...otherPlaces];
+  const indexQueries = isAreaSearch ? undefined : buildIndexQueries(terms, position);
+  return indexQueries ? [...areas, selectStreetLevelMatches(exactQuery, indexQueries)] : areas;
 }
 
 /** Returns the places that match every term, unranked. */
@@ -59,13 +69,14 @@ export async function findCandidates(
     : sql`length(name)`;
   const shortlists = selectScopes(terms, filter).map(
     (scope) => sql`(
-      select id, kind, name, name_terms, district, ibge_code, location::geometry as point from (${scope}) scope
-      order by name_terms <@ ${spellings}::text[] desc, ${tiebreaker}
-      limit ${MAX_CANDIDATE_COUNT_PER_SCOPE})`,
+      select * from (${scope}) scope
+      order by name_terms <@ ${spellings}::text[] desc, ${tiebreaker} limit ${MAX_CANDIDATE_COUNT_PER_SCOPE})`,
   );
   const { rows } = await database.execute<Candidate>(sql`
-    select distinct on (place.id) place.id, kind, name, name_terms as "nameTerms", district,
-      ibge_code as "ibgeCode", city, state, is_active as "isActive", ST_Y(point) as lat, ST_X(point) as lng
-    from (${sql.join(shortlists, sql` union all `)}) place join ${coverageAreas} using (ibge_code)`);
+    select id, kind, name, name_terms as "nameTerms", district, ibge_code as "ibgeCode", area.*,
+      ST_Y(location::geometry) as lat, ST_X(location::geometry) as lng
+    from (${sql.join(shortlists, sql` union all `)}) place, lateral (
+      select city, state, is_active as "isActive" from ${coverageAreas} where ibge_code = place.ibge_code limit 1
+    ) area`);
   return rows;
 }

@@ -13,9 +13,11 @@ const MAX_AREA_WORD_COUNT = 8;
 function listEndings(text: string, minStartIndex: number): string[] {
   const words = normalizeName(text).split(" ");
   return words
-    .flatMap((_, index) => {
+    .flatMap((word, index) => {
       const ending = words.slice(index);
-      const isPartOfName = index < minStartIndex || CONNECTIVES.has(words[index - 1] ?? "");
+      const isPartOfName =
+        index < minStartIndex ||
+        [word, words[index - 1] ?? ""].some((other) => CONNECTIVES.has(other));
       return isPartOfName || ending.every(isShortWord) ? [] : ending.join(" ");
     })
     .slice(-MAX_AREA_WORD_COUNT);

@@ -1,5 +1,6 @@
 import type { AppContext } from "../context";
 import { calculateStraightLineKm } from "../core/coordinates";
+import { normalizeName } from "../geodata/normalize-name";
 import { type Candidate, type CandidateFilter, findCandidates } from "./find-candidates";
 import { LAUNCH_CAPITALS } from "./launch-capitals";
 import { addCorrections, buildQueryTerms, type QueryTerm } from "./query-terms";
@@ -65,6 +66,12 @@ function hasPlausibleKind(
   return !hasNumber && (!streetType || streetType === findStreetType(name));
 }
 
+/** In "Cerqueira César, São Paulo - SP", the code makes "São Paulo" the city and not the state. */
+function hasPlausibleCity({ city }: Candidate, text: string): boolean {
+  const capital = normalizeName(text).match(/(sao paulo|rio de janeiro) (sp|rj)$/)?.[1];
+  return !capital || capital === normalizeName(city);
+}
+
 /** Drops accidental matches: "sao paulo" matches Rua São Bento through the name of its city. */
 function selectClosestMatches(candidates: Candidate[], terms: QueryTerm[]): Candidate[] {
   const closeMatches = candidates.filter(
@@ -83,8 +90,8 @@ export function rankCandidates(
   terms: QueryTerm[],
   options: MatchOptions,
 ): Candidate[] {
-  const plausibleCandidates = candidates.filter((candidate) =>
-    hasPlausibleKind(candidate, text, options),
+  const plausibleCandidates = candidates.filter(
+    (candidate) => hasPlausibleKind(candidate, text, options) && hasPlausibleCity(candidate, text),
   );
   return selectClosestMatches(plausibleCandidates, terms)
     .map((candidate) => ({ ...candidate, score: calculateScore(candidate, text, terms, options) }))

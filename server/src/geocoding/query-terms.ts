@@ -5,7 +5,7 @@ import { searchTerms } from "./tables";
 
 const MAX_TERM_COUNT = 12;
 /** A shorter word is an initial or unfinished, and has too many completions to look up. */
-const MIN_WORD_LENGTH = 3;
+export const MIN_WORD_LENGTH = 3;
 const CORRECTABLE_WORD = /^[a-z]{3,}$/;
 /** Shorter street types are one edit away from names: "Rui" from "rua". */
 const MIN_CORRECTABLE_STREET_TYPE_LENGTH = 7;
@@ -18,8 +18,12 @@ export interface QueryTerm {
   isPrefix: boolean;
 }
 
+function isNumber(word: string): boolean {
+  return /^\d+$/.test(word);
+}
+
 export function isShortWord(word: string): boolean {
-  return word.length < MIN_WORD_LENGTH && /\D/.test(word);
+  return word.length < MIN_WORD_LENGTH && !isNumber(word);
 }
 
 export function buildQueryTerms(text: string): QueryTerm[] {
@@ -28,7 +32,7 @@ export function buildQueryTerms(text: string): QueryTerm[] {
     .map((typed, index, words) => ({
       typed,
       spellings: [...new Set([typed, expandAbbreviation(typed)])],
-      isPrefix: index === words.length - 1 || isShortWord(typed),
+      isPrefix: (index === words.length - 1 && !isNumber(typed)) || isShortWord(typed),
     }));
 }
 

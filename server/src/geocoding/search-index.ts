@@ -1,14 +1,10 @@
-// A place's search vector has three kinds of lexeme: the terms of its name ("paulista"), the terms
-// of its district, city and state ("@paulo"), and the grid cell that contains it ("#-95/-187").
 import { sql } from "drizzle-orm";
 import type { Coordinates } from "../core/coordinates";
 import type { Database } from "../core/database/client";
 import { getStateName } from "../geodata/states";
-import type { QueryTerm } from "./query-terms";
+import { buildSearchVector } from "./lexemes";
 import { extractExpandedTerms } from "./search-terms";
 import { type PlaceRow, places, searchTerms } from "./tables";
-
-const CELL_SIZE_DEGREES = 0.2;
 
 export type PlaceInput = Coordinates &
   Pick<PlaceRow, "id" | "kind" | "name" | "district" | "ibgeCode"> & {
@@ -20,21 +16,16 @@ export function isAreaKind(kind: PlaceRow["kind"]): boolean {
   return kind === "city" || kind === "district";
 }
 
-function formatCellLexeme({ lat, lng }: Coordinates): string {
-  return `'#${Math.floor(lat / CELL_SIZE_DEGREES)}/${Math.floor(lng / CELL_SIZE_DEGREES)}'`;
-}
-
 function buildPlaceRecord(place: PlaceInput): object {
   const nameTerms = extractExpandedTerms(place.name);
   const areaNames = [place.district ?? "", place.city, place.state];
   // After a street, "São Paulo" means the city, so only areas are indexed with their state's name.
   if (isAreaKind(place.kind)) areaNames.push(getStateName(place.state));
-  const lexemes = [
-    ...nameTerms,
-    ...areaNames.flatMap(extractExpandedTerms).map((term) => `@${term}`),
-    formatCellLexeme(place),
-  ];
-  return { ...place, nameTerms, searchVector: lexemes.join(" ") };
+  return {
+    ...place,
+    nameTerms,
+    searchVector: buildSearchVector(nameTerms, areaNames.flatMap(extractExpandedTerms), place),
+  };
 }
 
 export async function insertPlaces(
@@ -56,24 +47,4 @@ export async function rebuildSearchTerms(database: Database): Promise<void> {
   await database.execute(
     sql`insert into ${searchTerms} select distinct unnest(name_terms) from ${places}`,
   );
-}
-
-/** Builds the tsquery that finds each of `terms` in a place's name or area, and one in its name. */
-export function buildTermsQuery(terms: QueryTerm[]): string {
-  const formatTerm = ({ spellings, isPrefix }: QueryTerm, marker: string): string =>
-    spellings.map((spelling) => `${marker}${spelling}${isPrefix ? ":*" : ""}`).join(" | ");
-  const nameClause = terms.map((term) => formatTerm(term, "")).join(" | ");
-  if (terms.length === 1) return `(${nameClause})`;
-
-  const termClauses = terms.map((term) => `${formatTerm(term, "")} | ${formatTerm(term, "@")}`);
-  return [nameClause, ...termClauses].map((clause) => `(${clause})`).join(" & ");
-}
-
-/** Builds the tsquery for the cell of `position` and its eight neighbours: at least 20 km around. */
-export function buildVicinityQuery({ lat, lng }: Coordinates): string {
-  const offsets = [-CELL_SIZE_DEGREES, 0, CELL_SIZE_DEGREES];
-  const lexemes = offsets.flatMap((latOffset) =>
-    offsets.map((lngOffset) => formatCellLexeme({ lat: lat + latOffset, lng: lng + lngOffset })),
-  );
-  return `(${lexemes.join(" | ")})`;
 }

@@ -36,10 +36,14 @@ export const places = pgTable(
     location: geographyPoint().notNull(),
     /** The search terms of `name`. */
     nameTerms: text().array().notNull(),
+    /** See lexemes.ts. */
     searchVector: tsvector().notNull(),
   },
   (table) => [
-    index("places_search_index").using("gin", table.searchVector).with({ fastupdate: false }),
+    index("places_search_index")
+      .using("gin", table.searchVector)
+      .where(sql`kind not in ('city', 'district')`),
+    // No VACUUM follows the load of the bundled data, so this index keeps no pending list.
     index("places_area_search_index")
       .using("gin", table.searchVector)
       .with({ fastupdate: false })

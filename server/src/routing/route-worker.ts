@@ -3,7 +3,7 @@ import { Piscina } from "piscina";
 import { z } from "zod";
 import type { Coordinates } from "../core/coordinates";
 import { createDatabase, createPool } from "../core/database/client";
-import { createLogger } from "../core/logger";
+import { createLogger, serializeError } from "../core/logger";
 import { findLatestImportId, loadEstimateRouter, loadStreetRouter } from "./load-routers";
 import { planApproachDistancesKm, planRoute, type Routers } from "./plan-routes";
 import type { RoadRoute } from "./route-calculator";
@@ -18,6 +18,9 @@ async function loadRouters(databaseUrl: string): Promise<Routers & { importId: n
       estimate: await loadEstimateRouter(database),
       streets: await loadStreetRouter(database),
     };
+  } catch (error) {
+    // An error loses its class on the way to the main thread, so it is serialized here.
+    throw new Error(`Cannot load the road graph: ${serializeError(error).message}`);
   } finally {
     await pool.end();
   }

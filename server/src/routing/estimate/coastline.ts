@@ -2,6 +2,15 @@ import { calculateStraightLineKm, type Coordinates } from "../../core/coordinate
 import { type LineIndex, LineIndexBuilder } from "../geometry/line-index";
 import { listSegments, type Segment } from "../geometry/polyline";
 
+interface ShorePosition extends Coordinates {
+  isOffshore: boolean;
+  shoreDistanceKm: number;
+}
+
+function getOffshoreKm({ isOffshore, shoreDistanceKm }: ShorePosition): number {
+  return isOffshore ? shoreDistanceKm : 0;
+}
+
 /** Twice the signed area of the triangle: its sign tells on which side of `segment` `point` lies. */
 function calculateSide([start, end]: Segment, point: Coordinates): number {
   return (
@@ -31,10 +40,24 @@ export class Coastline {
     this.index = builder.build();
   }
 
+  locateShore(position: Coordinates): ShorePosition {
+    const shore = this.index.findNearestPoint(position)?.point ?? position;
+    // A ray from a position on land crosses the outline an odd number of times.
+    const crossingCount = this.listCrossings([position, { lat: position.lat, lng: 180 }]).length;
+    return {
+      ...position,
+      isOffshore: crossingCount % 2 === 0,
+      shoreDistanceKm: calculateStraightLineKm(position, shore),
+    };
+  }
+
   /** An end may stand on an island that the outline omits, so its own way to land is not counted. */
-  measureOpenWaterKm(from: Coordinates, to: Coordinates): number {
+  measureOpenWaterKm(from: ShorePosition, to: Coordinates): number {
+    const straightLineKm = calculateStraightLineKm(from, to);
+    if (straightLineKm < from.shoreDistanceKm) return 0;
+
     const crossings = this.listCrossings([from, to]).sort((first, second) => first - second);
-    let isOverWater = !this.isOnLand(from);
+    let isOverWater = from.isOffshore;
     let waterFraction = 0;
     for (const [start, end] of listSegments([0, ...crossings, 1])) {
       if (isOverWater) waterFraction += end - start;
@@ -42,24 +65,14 @@ export class Coastline {
     }
     if (waterFraction === 0) return 0;
 
-    const waterKm = waterFraction * calculateStraightLineKm(from, to);
-    return Math.max(0, waterKm - this.measureOffshoreKm(from) - this.measureOffshoreKm(to));
-  }
-
-  private measureOffshoreKm(position: Coordinates): number {
-    const shore = this.isOnLand(position) ? undefined : this.index.findNearestPoint(position);
-    return shore ? calculateStraightLineKm(position, shore.point) : 0;
-  }
-
-  /** A ray from a position on land crosses the outline an odd number of times. */
-  private isOnLand(position: Coordinates): boolean {
-    return this.listCrossings([position, { lat: position.lat, lng: 180 }]).length % 2 === 1;
+    const offshoreKm = getOffshoreKm(from) + getOffshoreKm(this.locateShore(to));
+    return Math.max(0, waterFraction * straightLineKm - offshoreKm);
   }
 
   private listCrossings(segment: Segment): number[] {
     return this.index
       .listLinesNear(segment)
-      .flatMap(listSegments)
-      .flatMap((coastSegment) => findCrossing(segment, coastSegment) ?? []);
+      .map(([start, end]) => start && end && findCrossing(segment, [start, end]))
+      .filter((fraction) => fraction !== undefined);
   }
 }

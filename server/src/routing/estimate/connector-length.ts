@@ -10,6 +10,7 @@ export const LOCAL_DETOUR_FACTOR = 1.3;
  */
 const DETOUR_GROWTH_PER_KM = 0.003;
 const MAX_DETOUR_FACTOR = 1.6;
+const LINK_DETOUR_GROWTH_PER_KM = 0.01;
 
 export function estimateConnectorKm(
   from: Coordinates,
@@ -20,4 +21,10 @@ export function estimateConnectorKm(
   return (
     straightLineKm * Math.min(MAX_DETOUR_FACTOR, baseFactor + DETOUR_GROWTH_PER_KM * straightLineKm)
   );
+}
+
+/** A link joins a trip's end to the network. Its steeper growth makes distant nodes irrelevant. */
+export function estimateLinkKm(from: Coordinates, to: Coordinates): number {
+  const straightLineKm = calculateStraightLineKm(from, to);
+  return straightLineKm * (LOCAL_DETOUR_FACTOR + LINK_DETOUR_GROWTH_PER_KM * straightLineKm);
 }

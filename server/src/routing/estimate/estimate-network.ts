@@ -2,7 +2,8 @@ import Delaunator from "delaunator";
 import { calculateStraightLineKm, type Coordinates } from "../../core/coordinates";
 import { PointIndex } from "../geometry/point-index";
 import { listSegments } from "../geometry/polyline";
-import { type Graph, GraphBuilder } from "../graph/graph";
+import type { Graph } from "../graph/graph";
+import { GraphBuilder } from "../graph/graph-builder";
 import { Coastline } from "./coastline";
 import { estimateConnectorKm } from "./connector-length";
 
@@ -68,7 +69,7 @@ export function buildEstimateNetwork(geography: BundledGeography): EstimateNetwo
       connectors.push([settlement, ramp]);
   }
   for (const [from, to] of connectors) {
-    if (coastline.measureOpenWaterKm(from, to) > 0) continue;
+    if (coastline.measureOpenWaterKm(coastline.locateShore(from), to) > 0) continue;
     builder.addEdge(from.node, to.node, estimateConnectorKm(from, to, SETTLEMENT_DETOUR_FACTOR));
   }
 

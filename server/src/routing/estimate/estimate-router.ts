@@ -1,12 +1,11 @@
-import type { Coordinates } from "../../core/coordinates";
+import { calculateStraightLineKm, type Coordinates } from "../../core/coordinates";
 import { getNodeCoordinates } from "../graph/graph";
 import { type Link, PathFinder } from "../graph/path-finder";
-import { estimateConnectorKm, LOCAL_DETOUR_FACTOR } from "./connector-length";
+import { estimateConnectorKm, estimateLinkKm, LOCAL_DETOUR_FACTOR } from "./connector-length";
 import type { EstimateNetwork } from "./estimate-network";
 
-// Enough links that the farthest is almost never the best, so moving a pin changes no distance abruptly.
-const SETTLEMENT_LINK_COUNT = 8;
-const HIGHWAY_LINK_COUNT = 12;
+/** A link this much longer than the one to the nearest settlement is never the best way in or out. */
+const LINK_RADIUS_KM = 80;
 /** A penalty, unlike a ban, has no jump where a line first touches water and leaves no island unreachable. */
 const OPEN_WATER_PENALTY_FACTOR = 10;
 
@@ -15,7 +14,10 @@ interface EstimatedRoute {
   geometry: Coordinates[];
 }
 
-/** Estimates the road distance between any two positions from the bundled data. */
+/**
+ * Estimates the road distance between any two positions from the bundled data. It is the minimum of
+ * lengths that each vary continuously with the two ends, so moving a pin never makes it jump.
+ */
 export class EstimateRouter {
   private readonly pathFinder: PathFinder;
 
@@ -24,28 +26,40 @@ export class EstimateRouter {
   }
 
   findRoute(from: Coordinates, to: Coordinates): EstimatedRoute {
-    const { graph } = this.network;
-    const directCost = this.calculateLinkKm(from, to);
+    const { graph, coastline } = this.network;
+    const directCost =
+      estimateConnectorKm(from, to, LOCAL_DETOUR_FACTOR) +
+      coastline.measureOpenWaterKm(coastline.locateShore(from), to) * OPEN_WATER_PENALTY_FACTOR;
     const [path] = this.pathFinder.findPaths(
-      [{ links: this.listLinks(from), directCost }],
-      this.listLinks(to),
+      [{ links: this.listLinks(from, to, directCost), directCost }],
+      this.listLinks(to, from, directCost),
     );
     if (!path) return { distanceKm: directCost, geometry: [from, to] };
 
-    const points = Array.from(path.nodes, (node) => getNodeCoordinates(graph, node));
+    const points = path.nodes.map((node) => getNodeCoordinates(graph, node));
     return { distanceKm: path.cost, geometry: [from, ...points, to] };
   }
 
-  private calculateLinkKm(from: Coordinates, to: Coordinates): number {
-    const waterKm = this.network.coastline.measureOpenWaterKm(from, to);
-    return estimateConnectorKm(from, to, LOCAL_DETOUR_FACTOR) + waterKm * OPEN_WATER_PENALTY_FACTOR;
-  }
+  /** Links `position` to the nodes around it through which a trip to `otherEnd` could beat `maxKm`. */
+  private listLinks(position: Coordinates, otherEnd: Coordinates, maxKm: number): Link[] {
+    const { settlementIndex, highwayIndex, coastline } = this.network;
+    const [settlement = position] = settlementIndex.listNearestPoints(position, 1);
+    const radiusKm = Math.min(
+      maxKm,
+      calculateStraightLineKm(position, settlement) + LINK_RADIUS_KM,
+    );
+    const start = coastline.locateShore(position);
 
-  private listLinks(position: Coordinates): Link[] {
-    const { settlementIndex, highwayIndex } = this.network;
-    return [
-      ...settlementIndex.listNearestPoints(position, SETTLEMENT_LINK_COUNT),
-      ...highwayIndex.listNearestPoints(position, HIGHWAY_LINK_COUNT),
-    ].map((vertex) => ({ node: vertex.node, cost: this.calculateLinkKm(position, vertex) }));
+    const links: Link[] = [];
+    for (const index of [settlementIndex, highwayIndex]) {
+      for (const vertex of index.listNearestPoints(position, Infinity, radiusKm)) {
+        const roadKm = estimateLinkKm(position, vertex);
+        if (roadKm + calculateStraightLineKm(vertex, otherEnd) >= maxKm) continue;
+
+        const waterKm = coastline.measureOpenWaterKm(start, vertex);
+        links.push({ node: vertex.node, cost: roadKm + waterKm * OPEN_WATER_PENALTY_FACTOR });
+      }
+    }
+    return links;
   }
 }

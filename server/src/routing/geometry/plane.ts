@@ -4,6 +4,7 @@ import type { Segment } from "./polyline";
 
 /** cos(22°): the length of a degree of longitude relative to one of latitude in the launch states. */
 export const LONGITUDE_SCALE = 0.927;
+export const KM_PER_DEGREE = 111.2;
 
 type Box = [minX: number, minY: number, maxX: number, maxY: number];
 

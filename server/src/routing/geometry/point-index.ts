@@ -1,8 +1,6 @@
 import Flatbush from "flatbush";
 import type { Coordinates } from "../../core/coordinates";
-import { LONGITUDE_SCALE } from "./plane";
-
-const KM_PER_DEGREE = 111.2;
+import { KM_PER_DEGREE, LONGITUDE_SCALE } from "./plane";
 
 /** An R-tree of one or more points. */
 export class PointIndex<Point extends Coordinates> {
@@ -17,6 +15,7 @@ export class PointIndex<Point extends Coordinates> {
   listNearestPoints({ lat, lng }: Coordinates, maxCount: number, radiusKm = Infinity): Point[] {
     return this.tree
       .neighbors(lng * LONGITUDE_SCALE, lat, maxCount, radiusKm / KM_PER_DEGREE)
-      .flatMap((index) => this.points[index] ?? []);
+      .map((index) => this.points[index])
+      .filter((point) => point !== undefined);
   }
 }

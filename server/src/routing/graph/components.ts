@@ -1,4 +1,4 @@
-import { canLeaveNode, type Graph, visitEdges } from "./graph";
+import { type Graph, INCOMING, OUTGOING, visitNeighbors } from "./graph";
 import { ArrayBuilder, readAt } from "./typed-arrays";
 
 const UNASSIGNED = -1;
@@ -19,8 +19,8 @@ function listNodesInPostorder(graph: Graph): Int32Array {
   function enterNode(node: number): void {
     isVisited[node] = 1;
     stack.push(~node);
-    visitEdges(graph, node, (edge, neighbor) => {
-      if (!isVisited[neighbor] && canLeaveNode(graph, edge, node)) stack.push(neighbor);
+    visitNeighbors(graph, node, OUTGOING, (neighbor) => {
+      if (!isVisited[neighbor]) stack.push(neighbor);
     });
   }
 
@@ -44,8 +44,8 @@ export function findStrongComponents(graph: Graph): Components {
     roots[root] = root;
     const members = [root];
     for (const node of members) {
-      visitEdges(graph, node, (edge, neighbor) => {
-        if (roots[neighbor] !== UNASSIGNED || !canLeaveNode(graph, edge, neighbor)) return;
+      visitNeighbors(graph, node, INCOMING, (neighbor) => {
+        if (roots[neighbor] !== UNASSIGNED) return;
         roots[neighbor] = root;
         members.push(neighbor);
       });

@@ -1,4 +1,4 @@
-import { type Graph, visitEdges } from "./graph";
+import { type Graph, INCOMING, OUTGOING, visitNeighbors } from "./graph";
 
 /** A set of nodes that is cleared in constant time, so that every search can reuse it. */
 export class NodeSet {
@@ -34,7 +34,7 @@ export function listNearbyNodes(
   for (const node of nodes) visited.add(node);
   for (const node of nodes) {
     if (nodes.length >= maxCount) break;
-    visitEdges(graph, node, (_edge, neighbor) => {
+    visitNeighbors(graph, node, INCOMING | OUTGOING, (neighbor) => {
       if (visited.has(neighbor)) return;
       visited.add(neighbor);
       nodes.push(neighbor);

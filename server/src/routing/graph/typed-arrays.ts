@@ -1,13 +1,15 @@
 // A graph of millions of edges fits in memory only as typed arrays, one for each attribute.
 
-type NumberArray = Int32Array | Float32Array | Float64Array;
+type NumberArray = Uint8Array | Int32Array | Float32Array | Float64Array;
 
 const INITIAL_CAPACITY = 1024;
 
+function throwRangeError(index: number, length: number): never {
+  throw new RangeError(`Index ${index} is outside an array of length ${length}`);
+}
+
 export function readAt(array: NumberArray, index: number): number {
-  const value = array[index];
-  if (value === undefined) throw new RangeError(`Index ${index} is outside 0..${array.length - 1}`);
-  return value;
+  return array[index] ?? throwRangeError(index, array.length);
 }
 
 /** Collects numbers for a typed array whose length is not known in advance. */

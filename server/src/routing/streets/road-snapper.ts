@@ -1,7 +1,7 @@
 import { calculateStraightLineKm, type Coordinates } from "../../core/coordinates";
 import { calculateLengthKm, sliceLine } from "../geometry/polyline";
 import { findStrongComponents } from "../graph/components";
-import { hasFlag, ONE_WAY_FLAG } from "../graph/graph";
+import { isOneWay } from "../graph/graph";
 import type { Link } from "../graph/path-finder";
 import { readAt } from "../graph/typed-arrays";
 import type { StreetNetwork } from "./street-network";
@@ -77,7 +77,7 @@ export class RoadSnapper {
     const edgeLine = lines.getLine(edge);
     const line = sliceLine(edgeLine, fromOffset, toOffset);
     const lengthKm = calculateLengthKm(line);
-    const isWrongWay = fromOffset > toOffset && hasFlag(graph, edge, ONE_WAY_FLAG);
+    const isWrongWay = fromOffset > toOffset && isOneWay(graph, edge);
     if (isWrongWay && lengthKm > WRONG_WAY_TOLERANCE_KM) return undefined;
 
     const edgeFraction = lengthKm === 0 ? 0 : lengthKm / calculateLengthKm(edgeLine);

@@ -2,7 +2,8 @@ import type { Coordinates } from "../../core/coordinates";
 import type { RoadRow } from "../../geodata/tables";
 import { type LineIndex, LineIndexBuilder } from "../geometry/line-index";
 import { calculateLengthKm } from "../geometry/polyline";
-import { type Graph, GraphBuilder, MINOR_FLAG, ONE_WAY_FLAG } from "../graph/graph";
+import type { Graph } from "../graph/graph";
+import { GraphBuilder } from "../graph/graph-builder";
 
 export interface Road extends Omit<RoadRow, "name" | "reference" | "line"> {
   line: Coordinates[];
@@ -34,7 +35,7 @@ export class StreetNetworkBuilder {
       this.resolveNode(road.sourceNodeId, start),
       this.resolveNode(road.targetNodeId, end),
       calculateLengthKm(line) / road.speedKmh,
-      (road.isOneWay ? ONE_WAY_FLAG : 0) | (road.level === "minor" ? MINOR_FLAG : 0),
+      { isOneWay: road.isOneWay, isMinor: road.level === "minor" },
     );
   }
 

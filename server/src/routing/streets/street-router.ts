@@ -82,9 +82,11 @@ export class StreetRouter {
 
   private getPathLine({ edges, nodes }: Path): Coordinates[] {
     const { graph, lines } = this.network;
-    return Array.from(edges).flatMap((edge, index) => {
+    const pathLine: Coordinates[] = [];
+    for (const [index, edge] of edges.entries()) {
       const line = lines.getLine(edge);
-      return graph.edgeSources[edge] === nodes[index] ? line : line.reverse();
-    });
+      pathLine.push(...(graph.edgeSources[edge] === nodes[index] ? line : line.reverse()));
+    }
+    return pathLine;
   }
 }
