@@ -83,7 +83,7 @@ export function PickupMap({
       header={header}
       map={
         <PinMap
-          key={focusRevision}
+          focusRevision={focusRevision}
           kind="pickup"
           pin={pin}
           onMove={(movedPin) => updatePickup({ pin: movedPin })}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { EmergencyButton } from "@/components/emergency/emergency-button";
 import { Header } from "@/components/ui/header";
@@ -9,6 +9,9 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import type { Service } from "@/lib/api/generated";
 import { listSteps, type RequestStep } from "@/lib/request-draft/draft";
+
+// On a shorter window the map needs the height that the stepper would take.
+const MIN_STEPPER_WINDOW_HEIGHT = 600;
 
 interface StepHeaderProps {
   service: Service;
@@ -19,7 +22,8 @@ interface StepHeaderProps {
 
 export function StepHeader({ service, step, onBack }: StepHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height } = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const steps = listSteps(service);
   const title = t(`request.steps.${step}.title`);
   useHardwareBack(onBack);
@@ -28,7 +32,7 @@ export function StepHeader({ service, step, onBack }: StepHeaderProps): ReactEle
   return (
     <>
       <Header title={title} trailing={<EmergencyButton variant="icon" />} onBack={onBack} />
-      {!isKeyboardVisible && (
+      {height - keyboardHeight >= MIN_STEPPER_WINDOW_HEIGHT && (
         <View className="px-2 pb-2">
           <Stepper
             labels={steps.map((name) => t(`request.steps.${name}.label`))}

@@ -18,7 +18,7 @@ interface VehicleFieldsProps {
 
 export function VehicleFields({ form: { control, setFocus } }: VehicleFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { field: classField } = useController({ control, name: "class" });
+  const { field: classField } = useController({ control, name: "class", rules: { deps: "plate" } });
 
   function createInputProps(nextField: keyof VehicleFormValues): TextInputProps {
     return {

@@ -9,7 +9,8 @@ import { isSamePosition } from "@/lib/coordinates";
 export const MAX_ADDRESS_DETAIL_LENGTH = 100;
 // With the detail, this stays under the API's limit of 300 characters.
 const MAX_ADDRESS_TITLE_LENGTH = 190;
-const LEADING_NUMBER = /^(km ?)?\d/i;
+// "820", "820, fundos" or "km 230", but not "2º subsolo".
+const LEADING_NUMBER = /^(km ?\d|\d+(,|$))/i;
 const TRAILING_NUMBER = /, (km )?\d+$/;
 
 export interface Pin extends Coordinates {

@@ -14,7 +14,7 @@ export const request: typeof source = {
     trackRequest: "Track request",
   },
   serviceHints: {
-    tow: "Take the vehicle to a repair shop or home",
+    tow: "Take the vehicle home or to a repair shop",
     tire: "Fit the spare",
     jump: "For a flat battery",
     fuel: "For an empty tank",

@@ -30,7 +30,7 @@ export const emergency = {
     checkPlate: "Confira a placa de quem vier atender.",
   },
   tollHighways:
-    "Em rodovia com pedágio, a concessionária costuma rebocar de graça até um ponto seguro. O telefone está nas placas e no recibo.",
+    "Em rodovia com pedágio, a concessionária costuma rebocar de graça até um ponto seguro. O telefone está nas placas.",
   position: "Sua localização: {{coordinates}}",
   positionUnknown: "Sem localização. Informe um ponto de referência.",
   sms: {

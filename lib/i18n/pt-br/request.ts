@@ -12,7 +12,7 @@ export const request = {
     trackRequest: "Acompanhar",
   },
   serviceHints: {
-    tow: "Leve o veículo à oficina ou para casa",
+    tow: "Leve o veículo à oficina ou para a sua casa",
     tire: "Troca pelo estepe",
     jump: "Partida auxiliar",
     fuel: "Combustível até você",

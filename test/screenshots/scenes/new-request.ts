@@ -33,7 +33,7 @@ const TO_SEARCH: Action[] = [
   (page) => tap(page, SEARCH_LABEL),
   (page) => page.getByLabel(SEARCH_LABEL).fill("gasometro 600, bras"),
 ];
-const TO_DISTRICT: Action[] = [...TO_SEARCH, (page) => tap(page, /^Brás/)];
+const TO_DISTRICT: Action[] = [...TO_SEARCH, (page) => tap(page, /^Mooca/)];
 const TO_ROUTE: Action[] = [confirmPickup, (page) => tap(page, /^Oficina do Toninho/)];
 const TO_TOW_DETAILS: Action[] = [...TO_ROUTE, (page) => tap(page, "Confirmar destino")];
 
