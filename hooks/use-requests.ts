@@ -100,7 +100,7 @@ export function useRequestStatusEvents(
 /** A call that returns the changed request. A failure refetches: the change may have been applied. */
 export function useRequestMutation<Variables = void>(
   sendChange: (variables: Variables) => Promise<{ data: ServiceRequest }>,
-  onSuccess?: () => void,
+  onSuccess?: (request: ServiceRequest) => void,
 ): UseMutationResult<ServiceRequest, Error, Variables> {
   const queryClient = useQueryClient();
   return useMutation({

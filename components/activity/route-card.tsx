@@ -3,21 +3,23 @@ import { View } from "react-native";
 import { RouteMap, type RouteMapMarker } from "@/components/map/route-map";
 import { RouteSummary } from "@/components/route-summary";
 import { Card } from "@/components/ui/card";
-import type { Job } from "@/lib/api/generated";
+import type { Job, RoadRoute } from "@/lib/api/generated";
 import { formatDistance } from "@/lib/i18n/format";
 
+interface Itinerary extends Pick<Job, "pickup" | "dropoff"> {
+  /** A route recorded from pings has no distance. */
+  route: (Omit<RoadRoute, "distanceKm"> & { distanceKm?: number }) | null;
+}
+
 /** The pick-up and drop-off under a still map. It shows nothing once the driver's data is erased. */
-export function RouteCard({
-  request,
-}: {
-  request: Pick<Job, "pickup" | "dropoff" | "route">;
-}): ReactElement | null {
+export function RouteCard({ request }: { request: Itinerary }): ReactElement | null {
   const { pickup, dropoff, route } = request;
   if (!pickup) return null;
 
   const markers: RouteMapMarker[] = [{ kind: "pickup", coordinates: pickup }];
   if (dropoff) markers.push({ kind: "dropoff", coordinates: dropoff });
-  const distance = route && formatDistance(route.distanceKm, route.isEstimated);
+  const distance =
+    route?.distanceKm !== undefined && formatDistance(route.distanceKm, route.isEstimated);
   return (
     <Card className="gap-4 overflow-hidden">
       <View aria-hidden className="-mx-4 -mt-4 h-48">

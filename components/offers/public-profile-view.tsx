@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { SERVICE_ICONS } from "@/constants/icons";
 import type { PublicProfile } from "@/lib/api/generated";
+import { formatCity } from "@/lib/application/format";
 import { PaymentMethods } from "./payment-methods";
 import { ProfessionalRow } from "./professional-row";
 
@@ -21,11 +22,7 @@ export function PublicProfileDetails({ profile }: { profile: PublicProfile }): R
     <>
       <PhotoGrid photos={photos} columnCount={2} />
       <View className="flex-row flex-wrap gap-2">
-        <Pill
-          label={`${profile.baseCity.city} – ${profile.baseCity.state}`}
-          icon="map-marker"
-          color="onSurfaceVariant"
-        />
+        <Pill label={formatCity(profile.baseCity)} icon="map-marker" color="onSurfaceVariant" />
         {profile.services.map((service) => (
           <Pill
             key={service}

@@ -47,7 +47,7 @@ export function StarInput({ value, onChange, errorCode }: StarInputProps): React
           color={level ? "onSurface" : "onSurfaceVariant"}
           className="text-center"
         >
-          {t(level ? `rating.levels.${level}` : "rating.chooseStars")}
+          {t(level ? `rating.levels.stars${level}` : "rating.chooseStars")}
         </Text>
       )}
     </Card>

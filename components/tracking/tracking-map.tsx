@@ -24,10 +24,10 @@ function getTargetMarker({ status, pickup, dropoff }: ServiceRequest): RouteMapM
 interface TrackingMapProps {
   request: ServiceRequest;
   /** A change fits the camera to the truck and its target again. */
-  focusVersion: number;
+  focusRevision: number;
 }
 
-export function TrackingMap({ request, focusVersion }: TrackingMapProps): ReactElement {
+export function TrackingMap({ request, focusRevision }: TrackingMapProps): ReactElement {
   const tracking = useTracking(request);
   const target = getTargetMarker(request);
   const markers: RouteMapMarker[] = tracking
@@ -36,9 +36,16 @@ export function TrackingMap({ request, focusVersion }: TrackingMapProps): ReactE
   // The key leaves the position out, so that a ping never moves a map that the driver has panned.
   const focus = usePointsSnapshot(
     [...markers.map(({ coordinates }) => coordinates), ...(tracking?.route?.geometry ?? [])],
-    `${target.kind}:${markers.length}:${focusVersion}`,
+    `${target.kind}:${markers.length}:${focusRevision}`,
   );
-  return <RouteMap key={focusVersion} focus={focus} markers={markers} route={tracking?.route} />;
+  return (
+    <RouteMap
+      focusRevision={focusRevision}
+      focus={focus}
+      markers={markers}
+      route={tracking?.route}
+    />
+  );
 }
 
 export function TrackingMapControls({ onRecenter }: { onRecenter(): void }): ReactElement {

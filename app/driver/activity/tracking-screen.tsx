@@ -18,11 +18,11 @@ export function TrackingScreen({ request }: { request: ServiceRequest }): ReactE
   const { t } = useTranslation();
   const { id, status, professional } = request;
   const closeRequest = useCloseRequestMutation(id);
-  const [focusVersion, recenterMap] = useReducer((version: number) => version + 1, 0);
+  const [focusRevision, recenterMap] = useReducer((revision: number) => revision + 1, 0);
 
   return (
     <MapScreen
-      map={<TrackingMap request={request} focusVersion={focusVersion} />}
+      map={<TrackingMap request={request} focusRevision={focusRevision} />}
       overlay={<TrackingMapControls onRecenter={recenterMap} />}
       footer={
         <View className="flex-row flex-wrap gap-2">
