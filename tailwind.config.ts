@@ -4,7 +4,7 @@ import { colorsByScheme, radii } from "./theme.config";
 
 const config: Config = {
   // Absolute, because the browser preview builds from dev/preview.
-  content: [join(__dirname, "{app,components}/**/*.tsx")],
+  content: ["app", "components"].map((directory) => join(__dirname, directory, "**/*.tsx")),
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its type declaration is not a module
   presets: [require("nativewind/preset")],
   darkMode: "class",

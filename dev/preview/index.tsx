@@ -27,7 +27,7 @@ const services: Services = {
   realtime: options.usesFakeRealtime ? fakeRealtime : createSocketRealtimeClient(apiUrl),
   storage: tabStorage,
   secureStorage: tabStorage,
-  imagePicker: fileInputImagePicker,
+  ...(!options.device?.imagePickResult && { imagePicker: fileInputImagePicker }),
   sharing: browserSharing,
 };
 

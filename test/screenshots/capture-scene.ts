@@ -106,6 +106,8 @@ export async function captureScene(
       (route) => fulfillFromStubs(route, api),
     );
     await page.route(`${apiUrl}/dev/sms*`, (route) => route.fulfill({ status: 404 }));
+    // Keeps a development server's hot reload from restarting the scene.
+    await page.routeWebSocket(/./, () => undefined);
     await page.goto(previewUrl, { timeout: 180_000 });
     await page.waitForFunction(() => window.preview?.isReady());
     await waitForRendering();
