@@ -34,7 +34,7 @@ export function RequestDetails({ request }: { request: ServiceRequest }): ReactE
       <RouteCard request={request} />
       <RequestVehicleCard request={request} />
       <EventTimeline entries={request.timeline} />
-      {request.hiredOfferId !== null && <JobReports requestId={id} />}
+      <JobReports requestId={id} canReport={request.hiredOfferId !== null} />
     </>
   );
 }

@@ -31,13 +31,13 @@ export function OfferCard({
 }: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card className="gap-2">
+    <Card className="gap-1">
       {/* Not the whole card: a screen reader cannot reach a button inside another button. */}
       <Pressable
         role="button"
         accessibilityHint={t("offers.openHint")}
         onPress={onOpen}
-        className="gap-2 active:opacity-70"
+        className="gap-1.5 active:opacity-70"
       >
         <View className="flex-row items-center">
           <View className="flex-1">
@@ -45,20 +45,22 @@ export function OfferCard({
           </View>
           <Icon name="chevron-right" color="onSurfaceVariant" size={22} />
         </View>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="display">{formatMoney(offer.priceCents)}</Text>
-          <View className="max-w-full items-start gap-1">
-            {highlights.map((highlight) => (
-              <Pill
-                key={highlight}
-                label={t(`offers.${highlight}`)}
-                color={HIGHLIGHT_COLORS[highlight]}
-              />
-            ))}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="display" isCompact>
+              {formatMoney(offer.priceCents)}
+            </Text>
+            <View className="max-w-full flex-row flex-wrap gap-1">
+              {highlights.map((highlight) => (
+                <Pill
+                  key={highlight}
+                  label={t(`offers.${highlight}`)}
+                  color={HIGHLIGHT_COLORS[highlight]}
+                />
+              ))}
+            </View>
           </View>
-          <Text variant="heading" className="ml-auto">
-            {t("common.minutes", { minutes: offer.etaMin })}
-          </Text>
+          <Text variant="heading">{t("common.minutes", { minutes: offer.etaMin })}</Text>
         </View>
       </Pressable>
       <View className="flex-row items-center justify-between gap-2">

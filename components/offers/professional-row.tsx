@@ -16,15 +16,16 @@ interface ProfessionalRowProps {
 
 export function ProfessionalRow({ professional, truckPlate }: ProfessionalRowProps): ReactElement {
   const { t } = useTranslation();
+  const hasPlate = truckPlate !== undefined;
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={professional.legalName} />
       <View className="flex-1">
         <View className="flex-row items-center gap-1">
-          <Text variant="bodyStrong" className="shrink">
+          <Text variant="bodyStrong" className="shrink" isCompact={hasPlate}>
             {professional.legalName}
           </Text>
-          {truckPlate === undefined && <Icon name="check-decagram" color="info" size={16} />}
+          {!hasPlate && <Icon name="check-decagram" color="info" size={16} />}
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <RatingSummary average={professional.ratingAverage} count={professional.ratingCount} />
@@ -33,7 +34,7 @@ export function ProfessionalRow({ professional, truckPlate }: ProfessionalRowPro
           </Text>
         </View>
       </View>
-      {truckPlate !== undefined && <LicencePlate plate={truckPlate} />}
+      {hasPlate && <LicencePlate plate={truckPlate} />}
     </View>
   );
 }

@@ -7,8 +7,14 @@ import { useOwnReportsQuery } from "@/hooks/use-own-reports";
 import { navigateTo } from "@/lib/navigation/navigation";
 import { ReportCard } from "./report-card";
 
+interface JobReportsProps {
+  requestId: string;
+  /** False once the request has no hired professional; its earlier reports still show. */
+  canReport?: boolean;
+}
+
 /** The user's own reports on a job, with their outcomes, and the button that starts another. */
-export function JobReports({ requestId }: { requestId: string }): ReactElement {
+export function JobReports({ requestId, canReport = true }: JobReportsProps): ReactElement {
   const { t } = useTranslation();
   const reportsQuery = useOwnReportsQuery(requestId);
   return (
@@ -27,12 +33,14 @@ export function JobReports({ requestId }: { requestId: string }): ReactElement {
           </>
         )}
       </QuerySection>
-      <Button
-        label={t("reports.title")}
-        icon="flag-outline"
-        variant="secondary"
-        onPress={() => navigateTo({ name: "ReportProblem", params: { requestId } })}
-      />
+      {canReport && (
+        <Button
+          label={t("reports.title")}
+          icon="flag-outline"
+          variant="secondary"
+          onPress={() => navigateTo({ name: "ReportProblem", params: { requestId } })}
+        />
+      )}
     </>
   );
 }

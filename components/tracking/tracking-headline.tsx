@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { SECOND_MS } from "@/constants/time";
 import { useServerTime } from "@/hooks/use-server-time";
@@ -11,6 +11,7 @@ import { formatAge, formatMoney } from "@/lib/i18n/format";
 
 // Three missed pings.
 const STALE_POSITION_AGE_MS = 35 * SECOND_MS;
+const MIN_WIDE_SCREEN_WIDTH = 375;
 
 function PositionAge({ measuredAt }: { measuredAt: string }): ReactElement {
   const { t } = useTranslation();
@@ -41,20 +42,18 @@ function formatHeadline(t: TFunction, status: RequestStatus, minutes: number | n
 /** The ETA and the age of the position, beside the fixed price. */
 export function TrackingHeadline({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const tracking = useTracking(request);
   return (
-    <View>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text role="heading" variant="display" className="max-w-full" isCompact>
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <Text
+          role="heading"
+          variant={width < MIN_WIDE_SCREEN_WIDTH ? "title" : "display"}
+          isCompact
+        >
           {formatHeadline(t, request.status, tracking?.etaMin ?? null)}
         </Text>
-        {request.priceCents !== null && (
-          <Text variant="title" isCompact>
-            {formatMoney(request.priceCents)}
-          </Text>
-        )}
-      </View>
-      <View className="flex-row flex-wrap-reverse justify-between gap-x-2">
         {tracking ? (
           <PositionAge measuredAt={tracking.at} />
         ) : (
@@ -62,10 +61,17 @@ export function TrackingHeadline({ request }: { request: ServiceRequest }): Reac
             {t("tracking.noPosition")}
           </Text>
         )}
-        <Text variant="small" color="onSurfaceVariant">
-          {t("activity.fixedPrice")}
-        </Text>
       </View>
+      {request.priceCents !== null && (
+        <View accessible className="items-end justify-end">
+          <Text variant="title" isCompact>
+            {formatMoney(request.priceCents)}
+          </Text>
+          <Text variant="small" color="onSurfaceVariant" isCompact>
+            {t("activity.fixedPrice")}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

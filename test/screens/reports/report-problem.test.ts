@@ -3,6 +3,7 @@ import {
   createCompletedRequest,
   createDetailSetup,
   createHiredRequest,
+  EXPIRED_REQUEST,
   OWN_REPORT,
   REQUEST_ID,
   RESOLVED_REPORT,
@@ -149,5 +150,13 @@ describe("outcome", () => {
 
     expect(screen.getByText("Resolved")).toBeOnTheScreen();
     expect(screen.getByText("O profissional devolveu a diferença.")).toBeOnTheScreen();
+  });
+
+  it("still shows a report after its professional cancelled and the search expired", async () => {
+    await renderApp(
+      createDetailSetup(EXPIRED_REQUEST, { "GET /me/reports": createPage([RESOLVED_REPORT]) }),
+    );
+
+    expect(screen.getByText("Resolved")).toBeOnTheScreen();
   });
 });
