@@ -1,8 +1,10 @@
 import type { RequestHandler } from "express";
 import multer from "multer";
 import { ApiError } from "../core/errors";
+import type { BodyParser } from "../core/http/body-parser";
 
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
+const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 const parseMultipart = multer({
   limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 4, fieldSize: 1024 },
@@ -17,10 +19,16 @@ function convertMultipartError(error: unknown): ApiError {
 }
 
 /** Puts the uploaded file in `request.body.file`, where the route's body schema validates it. */
-export const parseUpload: RequestHandler = (request, response, next) => {
+const parseUpload: RequestHandler = (request, response, next) => {
   parseMultipart(request, response, (error: unknown) => {
     if (error) return next(convertMultipartError(error));
     if (request.file) request.body.file = new File([new Uint8Array(request.file.buffer)], "upload");
     next();
   });
+};
+
+export const UPLOAD_BODY_PARSER: BodyParser = {
+  contentType: "multipart/form-data",
+  maxBytes: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
+  middleware: parseUpload,
 };

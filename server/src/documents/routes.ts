@@ -2,7 +2,7 @@ import { assertAccess } from "../core/access";
 import { defineRoute, type Route } from "../core/http/define-route";
 import { idParamsSchema } from "../core/validation/common-schemas";
 import { createDocument } from "./documents";
-import { parseUpload } from "./parse-upload";
+import { UPLOAD_BODY_PARSER } from "./parse-upload";
 import { readDocument } from "./read-document";
 import { documentInputSchema, documentSchema } from "./schemas";
 
@@ -14,7 +14,7 @@ export const documentRoutes: Route[] = [
     path: "/documents",
     access: { roles: ["driver", "professional"] },
     body: documentInputSchema,
-    bodyParser: { contentType: "multipart/form-data", middleware: parseUpload },
+    bodyParser: UPLOAD_BODY_PARSER,
     response: documentSchema,
     status: 201,
     handle: ({ context, actor, body }) => {
