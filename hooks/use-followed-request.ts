@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+import type { ServiceRequest } from "@/lib/api/generated";
+import { isFinished } from "@/lib/requests/request-state";
 import { useStoredState } from "./use-stored-value";
 
 /**
@@ -17,8 +19,11 @@ export function useUnfollowRequest(requestId: string): () => void {
   };
 }
 
-/** For a screen that shows an outcome and asks nothing more of the driver. */
-export function useUnfollowOnMount(requestId: string): void {
-  const unfollowRequest = useEffectEvent(useUnfollowRequest(requestId));
-  useEffect(() => unfollowRequest(), []);
+/** Stops following a shown request once it has ended and asks nothing more of the driver. */
+export function useUnfollowFinishedRequest(request: ServiceRequest | undefined): void {
+  const [followedId, setFollowedId] = useFollowedRequestId();
+  const shouldUnfollow = request !== undefined && request.id === followedId && isFinished(request);
+  useEffect(() => {
+    if (shouldUnfollow) setFollowedId(undefined);
+  }, [shouldUnfollow, setFollowedId]);
 }

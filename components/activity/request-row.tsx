@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/text";
 import { SERVICE_ICONS } from "@/constants/icons";
 import type { RequestSummary } from "@/lib/api/generated";
 import { formatDateTime, formatMoney } from "@/lib/i18n/format";
-import { isRequestActive } from "@/lib/requests/request-state";
+import { isAwaitingRating, isRequestActive } from "@/lib/requests/request-state";
 
 interface RequestRowProps {
   request: RequestSummary;
@@ -50,7 +50,7 @@ export function RequestRow({ request, onPress }: RequestRowProps): ReactElement 
         <View className="mt-1.5 flex-row flex-wrap items-center justify-between gap-2">
           <StatusPill status={status} />
           {rating && <Stars count={rating.stars} />}
-          {status === "completed" && !rating && (
+          {isAwaitingRating(request) && (
             <Pill label={t("activity.rate")} icon="star-outline" color="primaryText" />
           )}
         </View>

@@ -49,3 +49,11 @@ export function mergeRequest(
 export function canRate({ status, rating }: RequestSummary, time: number): boolean {
   return status === "completed" && (!rating || time < Date.parse(rating.editableUntil));
 }
+
+export function isAwaitingRating({ status, rating }: RequestSummary): boolean {
+  return status === "completed" && !rating;
+}
+
+export function isFinished(request: RequestSummary): boolean {
+  return !isRequestActive(request.status) && !isAwaitingRating(request);
+}

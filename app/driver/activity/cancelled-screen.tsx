@@ -6,7 +6,6 @@ import { Header } from "@/components/ui/header";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useUnfollowOnMount } from "@/hooks/use-followed-request";
 import type { ServiceRequest } from "@/lib/api/generated";
 import { resetHistory } from "@/lib/navigation/navigation";
 
@@ -19,7 +18,6 @@ export function CancelledScreen({ request }: { request: ServiceRequest }): React
       : t(`activity.cancelledBy.${cancelledBy ?? "system"}`);
   const reason = timeline.at(-1)?.reason;
   useAnnouncement(title);
-  useUnfollowOnMount(requestId);
 
   return (
     <Screen

@@ -8,7 +8,6 @@ import { Header } from "@/components/ui/header";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useUnfollowOnMount } from "@/hooks/use-followed-request";
 import { useHasReceivedOffers } from "@/hooks/use-has-received-offers";
 import { useRetryRequestMutation } from "@/hooks/use-requests";
 import type { ServiceRequest } from "@/lib/api/generated";
@@ -24,7 +23,6 @@ export function ExpiredScreen({ request }: { request: ServiceRequest }): ReactEl
     radius: formatDistance(searchRadiusKm),
   });
   useAnnouncement(title);
-  useUnfollowOnMount(id);
 
   function getRetryProps(radiusKm: number): Omit<ButtonProps, "label"> {
     const isChosen = retryRequest.variables === radiusKm;

@@ -10,13 +10,13 @@ import { Screen } from "@/components/ui/screen";
 import { useRequestQuery } from "@/hooks/use-requests";
 import type { ServiceRequest } from "@/lib/api/generated";
 import { navigateTo } from "@/lib/navigation/navigation";
-import { isRequestActive } from "@/lib/requests/request-state";
+import { isAwaitingRating, isRequestActive } from "@/lib/requests/request-state";
 
 /** Names what RequestProgress still offers for `request`, if anything. */
-function getActionLabelKey({ status, rating }: ServiceRequest): ParseKeys | null {
-  if (isRequestActive(status)) return "activity.follow";
-  if (status === "expired") return "activity.searchAgain";
-  return status === "completed" && !rating ? "rating.rate" : null;
+function getActionLabelKey(request: ServiceRequest): ParseKeys | null {
+  if (isRequestActive(request.status)) return "activity.follow";
+  if (request.status === "expired") return "activity.searchAgain";
+  return isAwaitingRating(request) ? "rating.rate" : null;
 }
 
 export function RequestDetailView({ query }: { query: QueryState<ServiceRequest> }): ReactElement {

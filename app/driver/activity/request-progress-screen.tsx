@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/navigation/screen-definition";
+import { useUnfollowFinishedRequest } from "@/hooks/use-followed-request";
 import { useRequestQuery } from "@/hooks/use-requests";
 import { canRate, isJobActive } from "@/lib/requests/request-state";
 import { getServerTime } from "@/lib/server-clock";
@@ -13,12 +14,13 @@ import { TrackingScreen } from "./tracking-screen";
 export function RequestProgressScreen({ requestId }: ScreenProps<"RequestProgress">): ReactElement {
   const requestQuery = useRequestQuery(requestId);
   const request = requestQuery.data;
+  useUnfollowFinishedRequest(request);
 
   if (request?.status === "searching") return <OffersScreen request={request} />;
   if (request?.status === "expired") return <ExpiredScreen request={request} />;
   if (request?.status === "cancelled") return <CancelledScreen request={request} />;
   if (request && isJobActive(request.status)) return <TrackingScreen request={request} />;
   if (request && canRate(request, getServerTime())) return <RateScreen request={request} />;
-  // It also has the loading and error states.
+  // The rating is final, or the request has not loaded; the detail view draws both cases.
   return <RequestDetailView query={requestQuery} />;
 }
