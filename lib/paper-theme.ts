@@ -1,18 +1,21 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, type MD3Theme } from "react-native-paper";
 import { type ColorScheme, colorsByScheme, fixedColors, fontFamilies } from "@/theme.config";
 
-/** Maps the tokens onto every Material colour that Paper's controls use, so that no purple remains. */
-export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
-  const baseTheme = colorScheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+type PaperTheme = Pick<MD3Theme, "dark" | "fonts"> & { colors: Partial<MD3Theme["colors"]> };
+
+/**
+ * Maps the tokens onto every Material colour that the app's Paper controls use. It extends no base
+ * theme, because importing one adds all of Paper to the bundle.
+ */
+export function createPaperTheme(colorScheme: ColorScheme): PaperTheme {
   const colors = colorsByScheme[colorScheme];
   const { surface } = colors;
   return {
-    ...baseTheme,
+    dark: colorScheme === "dark",
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
       ...colors,
       primaryContainer: colors.surfaceVariant,
       onPrimaryContainer: colors.onSurface,
@@ -24,6 +27,7 @@ export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
       inverseSurface: colors.onSurface,
       inverseOnSurface: colors.background,
       inversePrimary: colors.primary,
+      shadow: fixedColors.black,
       backdrop: fixedColors.backdrop,
       elevation: {
         level0: "transparent",

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import type { ComponentType, ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+import { CrashScreen } from "./crash-screen";
 import type { ScreenDefinition } from "./screen-definition";
 import { TabBar } from "./tab-bar";
 
@@ -25,7 +27,9 @@ function ScreenHost({
     // The tab bar already covers the bottom inset.
     <SafeAreaInsetsContext value={definition.tab ? { ...insets, bottom: 0 } : insets}>
       <View className="flex-1 bg-background">
-        <Component key={JSON.stringify(params)} {...params} />
+        <ErrorBoundary key={JSON.stringify(params)} FallbackComponent={CrashScreen}>
+          <Component {...params} />
+        </ErrorBoundary>
       </View>
     </SafeAreaInsetsContext>
   );
