@@ -1,6 +1,6 @@
 // Importing this module gives a Jest file its own real server, emptied before each test.
 import { configure } from "@testing-library/react-native";
-import { type DeviceState, FakeDevice } from "@/dev/fakes/fake-device";
+import { FakeDevice } from "@/dev/fakes/fake-device";
 import { createSocketRealtimeClient } from "@/lib/realtime/socket-realtime-client";
 import { SESSION_STORAGE_KEY } from "@/lib/session/storage-key";
 import { mountApp } from "./mount-app";
@@ -23,14 +23,11 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 /** Starts the app against the real server, signed in as `user` if there is one. */
-export async function openApp(
-  user?: ServerUser,
-  deviceState: Partial<DeviceState> = {},
-  apiUrl = server.url,
-) {
-  const device = new FakeDevice({ position: SAO_PAULO, ...deviceState });
+export async function openApp(user?: ServerUser, apiUrl = server.url) {
+  const device = new FakeDevice({ position: SAO_PAULO });
   if (user) device.secureStorage.set(SESSION_STORAGE_KEY, JSON.stringify(await getSession(user)));
   const realtime = createSocketRealtimeClient(apiUrl);
-  await mountApp(device, { apiUrl, realtime });
-  return { device, realtime };
+  const startApp = () => mountApp(device, { apiUrl, realtime });
+  await startApp();
+  return { realtime, reopen: startApp };
 }

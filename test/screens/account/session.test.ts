@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import type { User } from "@/lib/api/generated";
 import { DRIVER } from "@/test/fixtures/users";
 import { pasteText, press } from "@/test/support/actions";
 import { createErrorReply, NETWORK_ERROR } from "@/test/support/fake-api";
 import { advanceTime, changeAppState, renderApp } from "@/test/support/render-app";
+import { signIn } from "@/test/support/sign-in";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -30,17 +30,6 @@ async function deleteAccount() {
   await press("Delete my account");
   await press("Yes, delete");
   await advanceTime(5000);
-}
-
-async function signIn({ api }: App, user: User) {
-  api.stub({
-    "POST /auth/code": null,
-    "POST /auth/verify": { token: "new-token", user },
-    "GET /me": user,
-  });
-  await pasteText("Mobile number", "11998765432");
-  await press("Text me a code");
-  await pasteText("6-digit code", "012345");
 }
 
 describe.each([
@@ -110,7 +99,7 @@ describe("an expired session", () => {
     const app = await renderAppWithDraft();
     await app.emit("unauthenticated");
 
-    await signIn(app, nextUser);
+    await signIn(app.api, nextUser);
     await press("Account", "tab");
     await press("Personal details");
 
