@@ -69,7 +69,8 @@ function convertRow(header: string[], cells: string[], rowNumber: number): Refer
 
 /** Ignores rows above the header, empty rows and other columns. */
 export function parseReferenceRoutes(csv: string): ReferenceRoute[] {
-  const rows = DELIMITERS.map((delimiter) => Papa.parse<string[]>(csv, { delimiter }).data).find(
+  const text = csv.replace(/\r\n?/g, "\n");
+  const rows = DELIMITERS.map((delimiter) => Papa.parse<string[]>(text, { delimiter }).data).find(
     (data) => data.some(isHeader),
   );
   const header = rows?.find(isHeader);

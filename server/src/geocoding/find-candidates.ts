@@ -16,8 +16,8 @@ export type Candidate = Pick<PlaceRow, "id" | "kind" | "name" | "nameTerms"> & A
 
 export interface CandidateFilter {
   position?: Coordinates;
-  /** Only cities and districts. */
-  isAreaSearch?: boolean;
+  /** "areas" are cities and districts; "streets" are all other places. */
+  kinds: "areas" | "streets" | "all";
 }
 
 function selectMatches(condition: SQL): SQL {
@@ -46,13 +46,16 @@ function selectStreetLevelMatches(
 }
 
 /** Cities, districts and other places are shortlisted separately, so no kind crowds out another. */
-function selectScopes(terms: QueryTerm[], { position, isAreaSearch }: CandidateFilter): SQL[] {
+function selectScopes(terms: QueryTerm[], { position, kinds }: CandidateFilter): SQL[] {
   const exactQuery = buildExactQuery(terms);
-  const areas = ["city", "district"].map((kind) =>
+  const areaKinds = kinds === "streets" ? [] : ["city", "district"];
+  const scopes = areaKinds.map((kind) =>
     selectMatches(sql`kind = ${kind} and search_vector @@ ${exactQuery}::tsquery`),
   );
-  const indexQueries = isAreaSearch ? undefined : buildIndexQueries(terms, position);
-  return indexQueries ? [...areas, selectStreetLevelMatches(exactQuery, indexQueries)] : areas;
+  const indexQueries = buildIndexQueries(terms, position);
+  if (indexQueries && kinds !== "areas")
+    scopes.push(selectStreetLevelMatches(exactQuery, indexQueries));
+  return scopes;
 }
 
 /** Returns the places that match every term, unranked. */

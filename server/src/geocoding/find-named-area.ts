@@ -1,7 +1,7 @@
 import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
 import { normalizeName } from "../geodata/normalize-name";
-import { type Candidate, findCandidates } from "./find-candidates";
+import { type Candidate, type CandidateFilter, findCandidates } from "./find-candidates";
 import { hasFullName, matchPlaces, rankCandidates } from "./match-places";
 import type { ParsedAddress } from "./parse-address";
 import { buildQueryTerms, isShortWord } from "./query-terms";
@@ -29,7 +29,7 @@ export async function findNamedArea(
   { name, area }: ParsedAddress,
   position?: Coordinates,
 ): Promise<Candidate | undefined> {
-  const filter = { position, isAreaSearch: true };
+  const filter: CandidateFilter = { position, kinds: "areas" };
   const endings = area ? listEndings(area, 0) : listEndings(name, findStreetType(name) ? 2 : 1);
   for (const ending of endings) {
     const terms = buildQueryTerms(ending);

@@ -8,10 +8,13 @@ import { isShortWord, MIN_WORD_LENGTH, type QueryTerm } from "./query-terms";
 
 const CELL_SIZE_DEGREES = 0.1;
 const MAX_PREFIX_LENGTH = 5;
-const PREFIX_LENGTHS = [MIN_WORD_LENGTH, 4, MAX_PREFIX_LENGTH];
 
 function listTermLexemes(term: string): string[] {
-  return [term, ...PREFIX_LENGTHS.map((length) => `${term.slice(0, length)}*`)];
+  const prefixes = Array.from(
+    term.slice(0, MAX_PREFIX_LENGTH),
+    (_, index) => `${term.slice(0, index + 1)}*`,
+  );
+  return [term, ...prefixes];
 }
 
 function formatCellLexeme({ lat, lng }: Coordinates, term: string): string {
@@ -55,11 +58,10 @@ export function buildIndexQueries(
   terms: QueryTerm[],
   position?: Coordinates,
 ): { anywhere: string; nearby?: string } | undefined {
-  const longTerms = terms.filter(({ typed }) => !isShortWord(typed));
-  const [firstTerm] = longTerms;
+  const firstTerm = terms.find(({ typed }) => !isShortWord(typed));
   if (!firstTerm) return undefined;
 
-  const anywhere = buildQuery(longTerms, (prefix) => `${prefix.slice(0, MAX_PREFIX_LENGTH)}*`);
+  const anywhere = buildQuery(terms, (prefix) => `${prefix.slice(0, MAX_PREFIX_LENGTH)}*`);
   if (!position) return { anywhere };
 
   const offsets = [-CELL_SIZE_DEGREES, 0, CELL_SIZE_DEGREES];

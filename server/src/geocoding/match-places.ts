@@ -4,7 +4,6 @@ import { normalizeName } from "../geodata/normalize-name";
 import { type Candidate, type CandidateFilter, findCandidates } from "./find-candidates";
 import { LAUNCH_CAPITALS } from "./launch-capitals";
 import { addCorrections, buildQueryTerms, type QueryTerm } from "./query-terms";
-import { isAreaKind } from "./search-index";
 import { findStreetType } from "./search-terms";
 
 // One point is worth a tenfold distance: a district 10 km away outranks its namesake city at 400 km.
@@ -13,11 +12,6 @@ const COVERED_SCORE = 1;
 const CAPITAL_SCORE = 1.5;
 const SAME_STREET_TYPE_SCORE = 1;
 const SCORE_BY_KIND: Partial<Record<Candidate["kind"], number>> = { city: 2.5, district: 1.5 };
-
-interface MatchOptions extends CandidateFilter {
-  /** The text came with a house number or km, so it names no city or district. */
-  hasNumber?: boolean;
-}
 
 function isInName({ nameTerms }: Candidate, { spellings, isPrefix }: QueryTerm): boolean {
   return nameTerms.some((nameTerm) =>
@@ -35,7 +29,7 @@ function calculateScore(
   candidate: Candidate,
   text: string,
   terms: QueryTerm[],
-  { position }: MatchOptions,
+  { position }: CandidateFilter,
 ): number {
   const typedName = terms.filter((term) => isInName(candidate, term)).map(({ typed }) => typed);
   const typedShare = Math.min(1, typedName.join("").length / candidate.nameTerms.join("").length);
@@ -53,17 +47,6 @@ function calculateScore(
     (streetType && streetType === findStreetType(candidate.name) ? SAME_STREET_TYPE_SCORE : 0) -
     Math.log10(1 + distanceKm)
   );
-}
-
-/** "Av. Paulista" and "Paulista, 1000" do not mean the city of Paulista, but Praça Seca is a district. */
-function hasPlausibleKind(
-  { kind, name }: Candidate,
-  text: string,
-  { hasNumber }: MatchOptions,
-): boolean {
-  if (!isAreaKind(kind)) return true;
-  const streetType = findStreetType(text);
-  return !hasNumber && (!streetType || streetType === findStreetType(name));
 }
 
 /** In "Cerqueira César, São Paulo - SP", the code makes "São Paulo" the city and not the state. */
@@ -88,13 +71,11 @@ export function rankCandidates(
   candidates: Candidate[],
   text: string,
   terms: QueryTerm[],
-  options: MatchOptions,
+  filter: CandidateFilter,
 ): Candidate[] {
-  const plausibleCandidates = candidates.filter(
-    (candidate) => hasPlausibleKind(candidate, text, options) && hasPlausibleCity(candidate, text),
-  );
+  const plausibleCandidates = candidates.filter((candidate) => hasPlausibleCity(candidate, text));
   return selectClosestMatches(plausibleCandidates, terms)
-    .map((candidate) => ({ ...candidate, score: calculateScore(candidate, text, terms, options) }))
+    .map((candidate) => ({ ...candidate, score: calculateScore(candidate, text, terms, filter) }))
     .sort((first, second) => second.score - first.score || first.id - second.id);
 }
 
@@ -102,22 +83,17 @@ export function rankCandidates(
 export async function matchPlaces(
   context: AppContext,
   text: string,
-  options: MatchOptions,
+  filter: CandidateFilter,
 ): Promise<Candidate[]> {
   const terms = buildQueryTerms(text);
-  const matches = rankCandidates(
-    await findCandidates(context, terms, options),
-    text,
-    terms,
-    options,
-  );
+  const matches = rankCandidates(await findCandidates(context, terms, filter), text, terms, filter);
   if (matches.length > 0 || terms.length === 0) return matches;
 
   const correctedTerms = await addCorrections(context, terms);
   return rankCandidates(
-    await findCandidates(context, correctedTerms, options),
+    await findCandidates(context, correctedTerms, filter),
     text,
     correctedTerms,
-    options,
+    filter,
   );
 }

@@ -8,6 +8,7 @@ import { locateHouses, locateKm } from "./numbered-locations";
 import type { ParsedAddress } from "./parse-address";
 import type { Place } from "./schemas";
 import { searchPostcode } from "./search-postcode";
+import { findStreetType } from "./search-terms";
 
 const MAX_RESULT_COUNT = 8;
 
@@ -16,8 +17,10 @@ export interface Search extends ParsedAddress {
   position?: Coordinates;
 }
 
-export function hasNumber({ houseNumber, km }: Search): boolean {
-  return houseNumber !== undefined || km !== undefined;
+export function isStreetAddress({ name, houseNumber, km, highwayReference }: Search): boolean {
+  return [houseNumber, km, highwayReference, findStreetType(name)].some(
+    (part) => part !== undefined,
+  );
 }
 
 async function searchKmMarkers(context: AppContext, search: Search): Promise<Place[]> {
@@ -54,10 +57,11 @@ async function searchByName(
   areaText: string,
 ): Promise<Place[]> {
   const { name, houseNumber, position } = search;
-  const matches = await matchPlaces(context, `${name} ${areaText}`, {
-    position,
-    hasNumber: hasNumber(search),
-  });
+  // "Av. Paulista" and "Paulista, 1000" do not mean the city of Paulista.
+  const kinds = isStreetAddress(search) ? "streets" : "all";
+  const matches = await matchPlaces(context, `${name} ${areaText}`, { position, kinds });
+  if (matches.length === 0) return [];
+
   const candidates = matches.slice(0, MAX_RESULT_COUNT);
   const houses = houseNumber
     ? await locateHouses(

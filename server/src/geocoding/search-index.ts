@@ -12,7 +12,7 @@ export type PlaceInput = Coordinates &
     state: string;
   };
 
-export function isAreaKind(kind: PlaceRow["kind"]): boolean {
+function isAreaKind(kind: PlaceRow["kind"]): boolean {
   return kind === "city" || kind === "district";
 }
 

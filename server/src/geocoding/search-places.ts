@@ -4,15 +4,13 @@ import { parseAddress } from "./parse-address";
 import { isLink, parseCoordinates } from "./parse-coordinates";
 import { reverseGeocode } from "./reverse-geocode";
 import type { Place, PlaceSearchQuery } from "./schemas";
-import { hasNumber, type Search, searchAddress } from "./search-address";
-import { findStreetType } from "./search-terms";
+import { isStreetAddress, type Search, searchAddress } from "./search-address";
 
 const MAX_ADDRESS_LENGTH = 150;
 
 /** An address that names no known area is taken to be where the user is. */
 async function findLocalFallback(context: AppContext, search: Search): Promise<Place | undefined> {
-  const isAddress = hasNumber(search) || search.highwayReference || findStreetType(search.name);
-  if (!search.position || !isAddress) return undefined;
+  if (!search.position || !isStreetAddress(search)) return undefined;
   return resolvePlace(context, "fallback", search.typedText, search.position);
 }
 

@@ -10,7 +10,7 @@ export const LOCAL_DETOUR_FACTOR = 1.3;
  */
 const DETOUR_GROWTH_PER_KM = 0.003;
 const MAX_DETOUR_FACTOR = 1.6;
-const LINK_DETOUR_GROWTH_PER_KM = 0.01;
+const LINK_DETOUR_GROWTH_PER_KM = 0.035;
 
 export function estimateConnectorKm(
   from: Coordinates,
