@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-import { useWatch } from "react-hook-form";
 import { getErrorBody } from "@/lib/api/errors";
 import type { ApplicationInput, ProfessionalProfile } from "@/lib/api/generated";
 import {
@@ -32,9 +31,6 @@ export interface SteppedApplicationForm {
   openFirstInvalidStep(fieldNames: string[]): void;
   showServerErrors(error: unknown): void;
   clearDraft(): void;
-  /** Whether the draft differs from a saved application. */
-  hasUnsavedEdits: boolean;
-  discardEdits(): void;
 }
 
 /** react-hook-form revalidates on change only after a submit, and a step is validated before one. */
@@ -60,15 +56,10 @@ export function useApplicationForm(profile: ProfessionalProfile | null): Stepped
   const user = useCurrentUser();
   const [storedStep, setStoredStep] = useStoredState<ApplicationStep>("application-step");
   const step = storedStep ?? (profile ? "summary" : "business");
-  const defaultValues = profile ? convertProfileToValues(profile) : createInitialValues(user);
   const form = useDraftForm({
     draftKey: "application",
     schema: applicationFormSchema,
-    defaultValues,
-  });
-  const isEdited = useWatch({
-    control: form.control,
-    compute: (values) => JSON.stringify(values) !== JSON.stringify(defaultValues),
+    defaultValues: profile ? convertProfileToValues(profile) : createInitialValues(user),
   });
   useRevalidation(form, step);
 
@@ -104,11 +95,6 @@ export function useApplicationForm(profile: ProfessionalProfile | null): Stepped
     clearDraft() {
       form.clearDraft();
       setStoredStep(undefined);
-    },
-    hasUnsavedEdits: profile !== null && isEdited,
-    discardEdits() {
-      form.reset(defaultValues);
-      form.clearDraft();
     },
   };
 }

@@ -1,11 +1,12 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { type City, searchCities } from "@/lib/api/generated";
+import { useLastResult } from "./use-last-result";
 
 export function useCitySearchQuery(searchText: string): UseQueryResult<City[]> {
-  return useQuery({
+  const query = useQuery({
     queryKey: ["cities", searchText],
     queryFn: async ({ signal }) =>
       (await searchCities({ query: { query: searchText }, signal })).data.items,
-    placeholderData: keepPreviousData,
   });
+  return useLastResult(query);
 }

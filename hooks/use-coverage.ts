@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useMutation,
@@ -20,6 +19,7 @@ import {
   setStateCoverage,
 } from "@/lib/api/generated";
 import { PAGED_QUERY_OPTIONS } from "@/lib/api/query-options";
+import { useLastResult } from "./use-last-result";
 
 const COVERAGE_KEY = "coverage";
 const STATES_KEY = [COVERAGE_KEY, "states"];
@@ -39,13 +39,13 @@ export function useCoverageCitiesQuery(
   stateCode?: string,
 ): UseInfiniteQueryResult<CityPages> {
   const filter = { state: stateCode, query: searchText || undefined };
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
     queryKey: [...CITIES_KEY, filter],
     queryFn: async ({ pageParam, signal }) =>
       (await listCoverageCities({ query: { ...filter, cursor: pageParam }, signal })).data,
-    placeholderData: keepPreviousData,
   });
+  return useLastResult(query);
 }
 
 function replaceCity(data: CityPages, city: CoverageCity): CityPages {

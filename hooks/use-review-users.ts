@@ -1,6 +1,5 @@
 import {
   type InfiniteData,
-  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   type UseMutationResult,
@@ -20,6 +19,7 @@ import {
 } from "@/lib/api/generated";
 import { PAGED_QUERY_OPTIONS } from "@/lib/api/query-options";
 import type { SuspensionAction } from "@/lib/review/suspension";
+import { useLastResult } from "./use-last-result";
 import { REVIEW_KEY, useReviewMutation } from "./use-review-mutation";
 
 const getUserKey = (id: string): string[] => [REVIEW_KEY, "user", id];
@@ -28,14 +28,14 @@ const getUserKey = (id: string): string[] => [REVIEW_KEY, "user", id];
 export function useUserSearchQuery(
   searchText: string,
 ): UseInfiniteQueryResult<InfiniteData<SearchUsersResponse>> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...PAGED_QUERY_OPTIONS,
     queryKey: [REVIEW_KEY, "users", searchText],
     queryFn: async ({ pageParam, signal }) =>
       (await searchUsers({ query: { query: searchText || undefined, cursor: pageParam }, signal }))
         .data,
-    placeholderData: keepPreviousData,
   });
+  return useLastResult(query);
 }
 
 export function useUserDetailQuery(id: string): UseQueryResult<UserDetail> {

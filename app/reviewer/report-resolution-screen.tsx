@@ -13,7 +13,7 @@ import { useDraftForm } from "@/hooks/use-draft-form";
 import { useReportQuery, useResolveReportMutation } from "@/hooks/use-review-reports";
 import { useToast } from "@/hooks/use-toast";
 import { goBack } from "@/lib/navigation/navigation";
-import { resolutionFormSchema } from "@/lib/review/forms";
+import { DEFAULT_RESOLUTION_VALUES, resolutionFormSchema } from "@/lib/review/forms";
 
 export function ReportResolutionScreen({
   reportId,
@@ -25,7 +25,7 @@ export function ReportResolutionScreen({
   const form = useDraftForm({
     draftKey: `resolution:${reportId}`,
     schema: resolutionFormSchema,
-    defaultValues: { outcome: "resolved", note: "", suspensionReason: "" },
+    defaultValues: DEFAULT_RESOLUTION_VALUES,
   });
   const submitForm = form.handleSubmit((resolution) =>
     mutation.mutate(resolution, {

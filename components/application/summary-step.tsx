@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LicencePlate } from "@/components/licence-plate";
@@ -6,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { Text } from "@/components/ui/text";
-import type { ApplicationValues } from "@/lib/application/application-form";
+import type { ApplicationForm } from "@/hooks/use-application-form";
 import { formatCity, getTaxIdLabel } from "@/lib/application/format";
 import type { ApplicationStep } from "@/lib/application/steps";
 import { normalizeIdentifier } from "@/lib/input/identifiers";
@@ -41,11 +42,12 @@ function StepCard({ step, onEdit, children }: StepCardProps): ReactElement {
 }
 
 interface SummaryStepProps extends Pick<StepCardProps, "onEdit"> {
-  values: ApplicationValues;
+  form: ApplicationForm;
 }
 
-export function SummaryStep({ values, onEdit }: SummaryStepProps): ReactElement {
+export function SummaryStep({ form, onEdit }: SummaryStepProps): ReactElement {
   const { t } = useTranslation();
+  const values = useWatch({ control: form.control, compute: (formValues) => formValues });
   const { legalName, taxId, baseCity, truckType, truckPlate, services, classes } = values;
   return (
     <>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Text } from "@/components/ui/text";
 import type { PriceBreakdown, Service } from "@/lib/api/generated";
@@ -22,22 +21,21 @@ export function RateFields({ service, control }: RateFieldsProps): ReactElement 
   } as const;
   return (
     <>
-      <View className="flex-row gap-3">
+      <FormTextField
+        name="baseFee"
+        label={t("pricing.baseFee")}
+
+        {...amountProps}
+      />
+      {service === "tow" && (
         <FormTextField
-          name="baseFee"
-          label={t("pricing.baseFee")}
-          className="flex-1"
+          name="perKm"
+          label={t("pricing.perKm")}
+
           {...amountProps}
         />
-        {service === "tow" && (
-          <FormTextField
-            name="perKm"
-            label={t("pricing.perKm")}
-            className="flex-1"
-            {...amountProps}
-          />
-        )}
-      </View>
+      )}
+
       <FormTextField
         name="heavySurcharge"
         label={t("pricing.heavySurcharge")}

@@ -10,17 +10,19 @@ import { useSaveSettingsMutation } from "@/hooks/use-professional-profile";
 import { useToast } from "@/hooks/use-toast";
 import type { ProfessionalSettingsInput } from "@/lib/api/generated";
 import { goBack } from "@/lib/navigation/navigation";
+import { UnsavedChangesNotice } from "./unsaved-changes-notice";
 
 interface SettingsFormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
   title: string;
   form: DraftForm<Input, Output>;
+  savedValues: Input;
 }
 
 /** A screen whose Save button sends `form` as a change to the professional's settings. */
 export function SettingsFormScreen<
   Input extends FieldValues,
   Output extends ProfessionalSettingsInput,
->({ title, form, children }: SettingsFormScreenProps<Input, Output>): ReactElement {
+>({ title, form, savedValues, children }: SettingsFormScreenProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const mutation = useSaveSettingsMutation();
@@ -46,6 +48,7 @@ export function SettingsFormScreen<
       }
     >
       {children}
+      <UnsavedChangesNotice form={form} savedValues={savedValues} />
     </Screen>
   );
 }

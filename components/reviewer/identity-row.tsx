@@ -1,36 +1,34 @@
-import type { ReactElement, ReactNode } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
-interface IdentityRowProps {
+interface IdentityRowProps extends PropsWithChildren {
+  /** `link` is for a card that opens a record, and `heading` for the top of that record. */
+  variant: "link" | "heading";
   name: string;
-  subtitle: ReactNode;
-  pill?: ReactNode;
-  trailing?: ReactNode;
-  isLarge?: boolean;
+  subtitle?: string | null;
 }
 
-export function IdentityRow({
-  name,
-  subtitle,
-  pill,
-  trailing,
-  isLarge,
-}: IdentityRowProps): ReactElement {
+/** An avatar and a name. `children` follow the subtitle, and wrap below it when they do not fit. */
+export function IdentityRow({ variant, name, subtitle, children }: IdentityRowProps): ReactElement {
+  const isHeading = variant === "heading";
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={name} isLarge={isLarge} />
-      <View className="flex-1">
-        <Text variant={isLarge ? "heading" : "bodyStrong"}>{name}</Text>
+      <Avatar name={name} isLarge={isHeading} />
+      <View className="flex-1 gap-0.5">
+        <Text variant={isHeading ? "heading" : "bodyStrong"}>{name}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="small" color="onSurfaceVariant" className="max-w-full">
-            {subtitle}
-          </Text>
-          {pill}
+          {subtitle ? (
+            <Text variant="small" color="onSurfaceVariant" className="max-w-full">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
         </View>
       </View>
-      {trailing}
+      {!isHeading && <Icon name="chevron-right" color="onSurfaceVariant" size={22} />}
     </View>
   );
 }

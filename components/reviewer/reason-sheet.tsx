@@ -20,6 +20,7 @@ interface ReasonSheetProps<Data> {
   presets?: { label: string; text: string }[];
   onClose(): void;
   onDecided?(): void;
+  onError?(error: Error): void;
 }
 
 /** Asks for the reason of a reviewer's decision, and sends the decision. */
@@ -30,6 +31,7 @@ export function ReasonSheet<Data>({
   presets,
   onClose,
   onDecided = onClose,
+  onError,
 }: ReasonSheetProps<Data>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -46,6 +48,7 @@ export function ReasonSheet<Data>({
         showToast(t(`reviewer.decisions.${decision}.done`));
         onDecided();
       },
+      onError,
     }),
   );
 

@@ -19,10 +19,6 @@ export function formatReportParties({ reporter, reportedUser }: ReportSummary): 
   });
 }
 
-export function formatRole(role: UserSummary["role"]): string {
-  return i18n.t(`reviewer.roles.${role ?? "none"}`);
-}
-
 /** "Renata Alves · 17 de mar. de 2027 · 21:40". */
 export function formatActionAuthor({ reviewerName, createdAt }: ReviewAction): string {
   return `${formatPartyName(reviewerName)} · ${formatDateTime(createdAt)}`;

@@ -31,6 +31,14 @@ export const resolutionFormSchema = z
     outcome === "user_suspended" ? { outcome, note, suspensionReason } : { outcome, note },
   );
 
+export type ResolutionFormValues = z.input<typeof resolutionFormSchema>;
+
+export const DEFAULT_RESOLUTION_VALUES: ResolutionFormValues = {
+  outcome: "resolved",
+  note: "",
+  suspensionReason: "",
+};
+
 export function listAvailableOutcomes({
   job,
   reporter,

@@ -8,13 +8,14 @@ import { SubmitApplicationButton } from "@/components/application/submit-applica
 import { SummaryStep } from "@/components/application/summary-step";
 import { TruckStep } from "@/components/application/truck-step";
 import { ProfileLoader } from "@/components/profile/profile-loader";
+import { UnsavedChangesNotice } from "@/components/profile/unsaved-changes-notice";
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
-import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useApplicationForm } from "@/hooks/use-application-form";
 import { useHardwareBack } from "@/hooks/use-hardware-back";
 import type { ProfessionalProfile } from "@/lib/api/generated";
+import { convertProfileToValues } from "@/lib/application/application-form";
 
 function ApplicationEditor({ profile }: { profile: ProfessionalProfile | null }): ReactElement {
   const { t } = useTranslation();
@@ -41,14 +42,10 @@ function ApplicationEditor({ profile }: { profile: ProfessionalProfile | null })
       {step === "truck" && <TruckStep form={form} />}
       {step === "documents" && <DocumentsStep form={form} />}
       {step === "services" && <ServicesStep form={form} />}
-      {step === "summary" && application.hasUnsavedEdits && (
-        <Notice
-          tone="warning"
-          message={t("application.unsavedEdits")}
-          action={{ label: t("application.discardEdits"), onPress: application.discardEdits }}
-        />
+      {step === "summary" && profile && (
+        <UnsavedChangesNotice form={form} savedValues={convertProfileToValues(profile)} />
       )}
-      {step === "summary" && <SummaryStep values={form.getValues()} onEdit={openStep} />}
+      {step === "summary" && <SummaryStep form={form} onEdit={openStep} />}
     </Screen>
   );
 }

@@ -24,14 +24,15 @@ const SAFEGUARDS = [
 
 function InstantQuotesEditor({ profile }: { profile: ProfessionalProfile }): ReactElement {
   const { t } = useTranslation();
+  const savedValues = {
+    isInstantQuoteEnabled: profile.isInstantQuoteEnabled,
+    instantQuoteMaxPickupKm: String(profile.instantQuoteMaxPickupKm),
+    instantQuoteMaxTowKm: String(profile.instantQuoteMaxTowKm),
+  };
   const form = useDraftForm({
     draftKey: "instant-quotes",
     schema: instantQuotesFormSchema,
-    defaultValues: {
-      isInstantQuoteEnabled: profile.isInstantQuoteEnabled,
-      instantQuoteMaxPickupKm: String(profile.instantQuoteMaxPickupKm),
-      instantQuoteMaxTowKm: String(profile.instantQuoteMaxTowKm),
-    },
+    defaultValues: savedValues,
   });
   const { field: switchField } = useController({
     control: form.control,
@@ -44,7 +45,11 @@ function InstantQuotesEditor({ profile }: { profile: ProfessionalProfile }): Rea
   } as const;
 
   return (
-    <SettingsFormScreen title={t("profile.instantQuotes.title")} form={form}>
+    <SettingsFormScreen
+      title={t("profile.instantQuotes.title")}
+      form={form}
+      savedValues={savedValues}
+    >
       <Card borderColor={switchField.value ? "success" : "outline"}>
         <SwitchRow
           label={t("profile.instantQuotes.switchLabel")}

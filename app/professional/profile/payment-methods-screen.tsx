@@ -16,15 +16,16 @@ import { paymentMethodsFormSchema } from "@/lib/pricing/settings-forms";
 
 function PaymentMethodsEditor({ profile }: { profile: ProfessionalProfile }): ReactElement {
   const { t } = useTranslation();
+  const savedValues = { acceptsCard: profile.acceptsCard, pixKey: profile.pixKey ?? "" };
   const form = useDraftForm({
     draftKey: "payment-methods",
     schema: paymentMethodsFormSchema,
-    defaultValues: { acceptsCard: profile.acceptsCard, pixKey: profile.pixKey ?? "" },
+    defaultValues: savedValues,
   });
   const { field: cardField } = useController({ control: form.control, name: "acceptsCard" });
 
   return (
-    <SettingsFormScreen title={t("profile.payment.title")} form={form}>
+    <SettingsFormScreen title={t("profile.payment.title")} form={form} savedValues={savedValues}>
       <Text color="onSurfaceVariant">{t("profile.payment.introduction")}</Text>
       <Card>
         <FeatureRow
@@ -53,6 +54,7 @@ function PaymentMethodsEditor({ profile }: { profile: ProfessionalProfile }): Re
           name="pixKey"
           label={t("profile.payment.pixKey")}
           hint={t("profile.payment.pixKeyHint")}
+          placeholder={t("profile.payment.pixKeyPlaceholder")}
           inputMode="email"
           autoCapitalize="none"
           autoComplete="off"

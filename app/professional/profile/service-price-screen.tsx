@@ -4,6 +4,7 @@ import type { ScreenProps } from "@/app/navigation/screen-definition";
 import { PriceExample } from "@/components/pricing/price-example";
 import { RateFields } from "@/components/pricing/rate-fields";
 import { ProfileLoader } from "@/components/profile/profile-loader";
+import { UnsavedChangesNotice } from "@/components/profile/unsaved-changes-notice";
 import { Button } from "@/components/ui/button";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Header } from "@/components/ui/header";
@@ -23,10 +24,11 @@ function PriceEditor({ service, prices }: { service: Service; prices: PriceRule[
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const savedPrice = prices.find((price) => price.service === service);
   const otherPrices = prices.filter((price) => price.service !== service);
+  const savedValues = createRatesFormValues(service, savedPrice);
   const form = useDraftForm({
     draftKey: `price:${service}`,
     schema: ratesFormSchema,
-    defaultValues: createRatesFormValues(service, savedPrice),
+    defaultValues: savedValues,
   });
 
   function savePrices(newPrices: PriceRule[]): void {
@@ -59,6 +61,7 @@ function PriceEditor({ service, prices }: { service: Service; prices: PriceRule[
     >
       <PriceExample service={service} control={form.control} />
       <RateFields service={service} control={form.control} />
+      {savedPrice && <UnsavedChangesNotice form={form} savedValues={savedValues} />}
       {savedPrice && (
         <Button
           label={t("pricing.removal.action")}

@@ -5,7 +5,6 @@ import { LicencePlate } from "@/components/licence-plate";
 import { IdentityRow } from "@/components/reviewer/identity-row";
 import { RecordAge } from "@/components/reviewer/record-age";
 import { Card } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import type { ApplicationSummary } from "@/lib/api/generated";
 import { formatCity } from "@/lib/application/format";
 import { navigateTo } from "@/lib/navigation/navigation";
@@ -23,14 +22,12 @@ export function ApplicationCard({
       className="gap-3"
     >
       <IdentityRow
+        variant="link"
         name={application.legalName}
-        subtitle={
-          <>
-            {formatCity(application.baseCity)} · <RecordAge timestamp={application.submittedAt} />
-          </>
-        }
-        trailing={<Icon name="chevron-right" color="onSurfaceVariant" size={22} />}
-      />
+        subtitle={formatCity(application.baseCity)}
+      >
+        <RecordAge timestamp={application.submittedAt} />
+      </IdentityRow>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <ServicePills services={application.services} classes={[]} />

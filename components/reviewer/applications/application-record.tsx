@@ -45,15 +45,13 @@ export function ApplicationRecord({
   return (
     <>
       <IdentityRow
-        isLarge
+        variant="heading"
         name={profile.legalName}
-        subtitle={
-          <>
-            {formatCity(profile.baseCity)} · <RecordAge timestamp={profile.submittedAt} />
-          </>
-        }
-        pill={<ApplicationStatusPill status={profile.status} />}
-      />
+        subtitle={formatCity(profile.baseCity)}
+      >
+        <RecordAge timestamp={profile.submittedAt} />
+        <ApplicationStatusPill status={profile.status} />
+      </IdentityRow>
       {duplicates.map((duplicate) => (
         <DuplicateNotice key={`${duplicate.field}-${duplicate.user.id}`} {...duplicate} />
       ))}

@@ -33,10 +33,12 @@ export function ReportSummaryCard({ report }: { report: ReportSummary }): ReactE
         <IconTile {...CATEGORY_ICONS[report.category]} />
         <View className="flex-1">
           <Text variant="bodyStrong">{t(`reports.categories.${report.category}`)}</Text>
-          <Text variant="small" color="onSurfaceVariant">
-            {t(`catalog.services.${report.service}`)} · {formatMoney(report.priceCents)} ·{" "}
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="small" color="onSurfaceVariant" className="max-w-full">
+              {t(`catalog.services.${report.service}`)} · {formatMoney(report.priceCents)}
+            </Text>
             <RecordAge timestamp={report.createdAt} />
-          </Text>
+          </View>
         </View>
         <Icon name="chevron-right" color="onSurfaceVariant" size={22} />
       </View>

@@ -6,11 +6,15 @@ import { FormTextField } from "@/components/ui/form-text-field";
 import { Option } from "@/components/ui/option";
 import type { ReportDetail, ResolutionInput } from "@/lib/api/generated";
 import { formatPartyName } from "@/lib/review/format";
-import { listAvailableOutcomes, MAX_REASON_LENGTH } from "@/lib/review/forms";
+import {
+  listAvailableOutcomes,
+  MAX_REASON_LENGTH,
+  type ResolutionFormValues,
+} from "@/lib/review/forms";
 
 interface ResolutionFieldsProps {
   detail: ReportDetail;
-  control: Control<Required<ResolutionInput>, unknown, ResolutionInput>;
+  control: Control<ResolutionFormValues, unknown, ResolutionInput>;
 }
 
 export function ResolutionFields({ detail, control }: ResolutionFieldsProps): ReactElement {

@@ -8,6 +8,8 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
 import { useCloseJobAsReviewerMutation } from "@/hooks/use-review-users";
+import { useToast } from "@/hooks/use-toast";
+import { getErrorCode } from "@/lib/api/errors";
 import type { ReviewedJob } from "@/lib/api/generated";
 import { formatMoney } from "@/lib/i18n/format";
 import { isRequestActive } from "@/lib/requests/request-state";
@@ -17,7 +19,14 @@ function ActiveJobDetails({ job }: { job: ReviewedJob }): ReactElement {
   const { t } = useTranslation();
   const mutation = useCloseJobAsReviewerMutation(job.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const showToast = useToast();
   const { pickup, dropoff } = job;
+
+  function reportEndedJob(error: Error): void {
+    // The refetch removes an ended job's card, and with it the sheet that shows the error.
+    if (getErrorCode(error) === "job_not_active") showToast(t("errors.job_not_active"));
+  }
+
   return (
     <>
       <DetailRow
@@ -42,6 +51,7 @@ function ActiveJobDetails({ job }: { job: ReviewedJob }): ReactElement {
           decision="closeJob"
           recordId={job.id}
           mutation={mutation}
+          onError={reportEndedJob}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

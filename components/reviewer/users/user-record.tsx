@@ -16,8 +16,8 @@ import { formatDate } from "@/lib/i18n/format";
 import { maskCpf } from "@/lib/input/identifiers";
 import { maskPhone } from "@/lib/input/phone";
 import { navigateTo } from "@/lib/navigation/navigation";
-import { formatRole, formatUserName } from "@/lib/review/format";
-import { AccountStatusPill } from "./user-card";
+import { formatUserName } from "@/lib/review/format";
+import { AccountPills } from "./account-pills";
 import { UserJobCard } from "./user-job-card";
 
 function AccountCard({ user }: { user: UserSummary }): ReactElement {
@@ -74,12 +74,9 @@ export function UserRecord({ detail }: { detail: UserDetail }): ReactElement {
   const { user, profile, activeJob, pastJobs, actions } = detail;
   return (
     <>
-      <IdentityRow
-        isLarge
-        name={formatUserName(user)}
-        subtitle={formatRole(user.role)}
-        pill={<AccountStatusPill user={user} />}
-      />
+      <IdentityRow variant="heading" name={formatUserName(user)}>
+        <AccountPills user={user} />
+      </IdentityRow>
       {user.suspensionReason !== null && (
         <Notice
           tone="error"

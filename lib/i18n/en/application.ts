@@ -82,8 +82,6 @@ export const application: typeof source = {
   resubmit: "Resubmit",
   submitted: "Application sent",
   saved: "Application updated",
-  unsavedEdits: "You have unsaved changes.",
-  discardEdits: "Discard changes",
   reviewWarning: {
     notice: "Changing the name, CPF or CNPJ, truck or photos sends the application back to review.",
     title: "Go back to review?",

@@ -8,6 +8,8 @@ export const profile: typeof source = {
   earnings: "History and earnings",
   ratings: "Ratings received",
   saved: "Changes saved",
+  unsavedChanges: "You have unsaved changes.",
+  discardChanges: "Discard changes",
   preview: {
     title: "What drivers see",
     notVisibleYet: "Drivers see your profile only once your application is approved.",
@@ -19,8 +21,8 @@ export const profile: typeof source = {
     card: "Debit and credit, on your card machine",
     pix: "Accepted once you enter a key",
     pixKey: "Pix key",
-    pixKeyHint:
-      "Random, email, phone or CNPJ; not a CPF. Only the driver who hires you sees it, during the job.",
+    pixKeyPlaceholder: "Random, email, phone or CNPJ",
+    pixKeyHint: "Don't use your CPF. Only the driver who hires you sees it, during the job.",
   },
   instantQuotes: {
     title: "Instant quotes",

@@ -79,8 +79,6 @@ export const application = {
   resubmit: "Reenviar para análise",
   submitted: "Cadastro enviado",
   saved: "Cadastro atualizado",
-  unsavedEdits: "Você tem alterações não salvas.",
-  discardEdits: "Descartar alterações",
   reviewWarning: {
     notice: "Mudar nome, CPF ou CNPJ, caminhão ou fotos manda o cadastro de volta para análise.",
     title: "Voltar para análise?",

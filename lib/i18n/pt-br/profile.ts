@@ -6,6 +6,8 @@ export const profile = {
   earnings: "Histórico e ganhos",
   ratings: "Avaliações recebidas",
   saved: "Alterações salvas",
+  unsavedChanges: "Você tem alterações não salvas.",
+  discardChanges: "Descartar alterações",
   preview: {
     title: "O que o motorista vê",
     notVisibleYet: "Os motoristas só veem seu perfil depois da aprovação do cadastro.",
@@ -17,8 +19,8 @@ export const profile = {
     card: "Débito e crédito, na sua maquininha",
     pix: "Aceito quando você informa a chave",
     pixKey: "Chave Pix",
-    pixKeyHint:
-      "Aleatória, e-mail, celular ou CNPJ; CPF não. Só quem contratar você vê a chave, durante o serviço.",
+    pixKeyPlaceholder: "Aleatória, e-mail, celular ou CNPJ",
+    pixKeyHint: "Não use o CPF. Só quem contratar você vê a chave, durante o serviço.",
   },
   instantQuotes: {
     title: "Oferta automática",
