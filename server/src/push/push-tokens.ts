@@ -9,6 +9,7 @@ import type { PushTokenInput } from "./schemas";
 import { pushTokens } from "./tables";
 
 interface PushRecipient extends PushTokenInput {
+  userId: string;
   locale: Locale;
 }
 
@@ -39,7 +40,12 @@ export function listPushRecipients(
   userIds: string[],
 ): Promise<PushRecipient[]> {
   return database
-    .select({ token: pushTokens.token, platform: pushTokens.platform, locale: users.locale })
+    .select({
+      token: pushTokens.token,
+      platform: pushTokens.platform,
+      userId: users.id,
+      locale: users.locale,
+    })
     .from(pushTokens)
     .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))

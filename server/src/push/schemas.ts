@@ -38,6 +38,9 @@ export const pushMessageSchema = z.discriminatedUnion("kind", [
 
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
+export const pushDeliverySchema = z.object({ userId: z.uuid(), message: pushMessageSchema });
+export type PushDelivery = z.infer<typeof pushDeliverySchema>;
+
 const PUSH_KINDS = pushMessageSchema.options.map((option) => option.shape.kind.value);
 
 export const pushDataSchema = z

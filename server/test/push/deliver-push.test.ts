@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from "vitest";
-import { enqueuePush } from "../../src/push/enqueue-push";
+import { enqueuePush, enqueuePushes } from "../../src/push/enqueue-push";
 import type { PushMessage } from "../../src/push/schemas";
 import { deliverPushMessages, registerPushToken } from "../support/push-tokens";
 import { server } from "../support/test-server";
@@ -32,6 +32,20 @@ describe("push delivery", () => {
     expect(messages.map((message) => message.body).sort()).toEqual([
       "Guincho · R$\u00a01.230. Responda em até 1 minuto.",
       "Towing · R$1,230. Answer within 1 minute.",
+    ]);
+  });
+
+  it("sends each recipient of one job their own message", async () => {
+    await enqueuePushes(server.context, [
+      { userId: await createRecipientId("pt-BR"), message: { ...MESSAGE, priceCents: 23_000 } },
+      { userId: await createRecipientId("en"), message: { ...MESSAGE, priceCents: 28_000 } },
+    ]);
+
+    const messages = await deliverPushMessages();
+
+    expect(messages.map((message) => message.body).sort()).toEqual([
+      expect.stringMatching(/^Guincho.*230/),
+      expect.stringMatching(/^Towing.*280/),
     ]);
   });
 
