@@ -1,7 +1,8 @@
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { addMilliseconds, SECOND_MS } from "../core/clock";
 import type { Coordinates } from "../core/coordinates";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { type ProfessionalProfileRow, professionalProfiles } from "../professionals/tables";
 import { isActiveJob, requests } from "../requests/tables";
 import { presences } from "../tracking/tables";
@@ -36,12 +37,8 @@ export function isRecentlySeen(
   return position !== null && lastSeenAt !== null && lastSeenAt >= getPresenceCutoff(now);
 }
 
-/** Returns those of `professionalIds` who are approved, online and without a job. */
-export function listAvailableProfessionals(
-  { database }: AppContext,
-  professionalIds: string[],
-): Promise<AvailableProfessional[]> {
-  return database
+const selectAvailable = definePreparedQuery("select_available_professionals", (database) =>
+  database
     .select({
       profile: professionalProfiles,
       position: presences.position,
@@ -49,5 +46,18 @@ export function listAvailableProfessionals(
     })
     .from(presences)
     .innerJoin(professionalProfiles, eq(professionalProfiles.userId, presences.professionalId))
-    .where(and(inArray(presences.professionalId, professionalIds), isAvailable));
+    .where(
+      and(
+        sql`${presences.professionalId} = any(${sql.placeholder("professionalIds")})`,
+        isAvailable,
+      ),
+    ),
+);
+
+/** Returns those of `professionalIds` who are approved, online and without a job. */
+export function listAvailableProfessionals(
+  { database }: AppContext,
+  professionalIds: string[],
+): Promise<AvailableProfessional[]> {
+  return selectAvailable(database, { professionalIds });
 }

@@ -1,9 +1,11 @@
-import { inArray, notInArray, type SQL } from "drizzle-orm";
 import type { AppContext } from "../context";
 import type { UnerasedRequest } from "../requests/find-requests";
-import { presences } from "../tracking/tables";
 import { type InvitationWithOffer, isRefused } from "./invitations";
-import { type Candidate, findNearestProfessionals } from "./nearest-professionals";
+import {
+  type Candidate,
+  type CandidateScope,
+  findNearestProfessionals,
+} from "./nearest-professionals";
 
 export const MAX_INVITATIONS_PER_SEARCH = 15;
 
@@ -12,19 +14,22 @@ function listProfessionalIds(history: InvitationWithOffer[]): string[] {
 }
 
 /** In order: an offer that can reopen, never asked, asked in an earlier search. */
-function buildPriorityConditions(request: UnerasedRequest, history: InvitationWithOffer[]): SQL[] {
+function listScopesByPriority(
+  request: UnerasedRequest,
+  history: InvitationWithOffer[],
+): CandidateScope[] {
   const earlier = history.filter(
     ({ invitation }) => invitation.searchNumber < request.searchNumber && !isRefused(invitation),
   );
   const offeredIds = listProfessionalIds(earlier.filter(({ offer }) => offer !== null));
   const askedIds = listProfessionalIds(earlier.filter(({ offer }) => offer === null));
 
-  const { professionalId } = presences;
-  return [
-    ...(offeredIds.length > 0 ? [inArray(professionalId, offeredIds)] : []),
-    notInArray(professionalId, listProfessionalIds(history)),
-    ...(askedIds.length > 0 ? [inArray(professionalId, askedIds)] : []),
+  const scopes: CandidateScope[] = [
+    { mode: "only", professionalIds: offeredIds },
+    { mode: "except", professionalIds: listProfessionalIds(history) },
+    { mode: "only", professionalIds: askedIds },
   ];
+  return scopes.filter((scope) => scope.mode === "except" || scope.professionalIds.length > 0);
 }
 
 /** Selects up to `limit` professionals to notify, given the `history` of the request. */
@@ -35,7 +40,7 @@ export async function selectCandidates(
   limit: number,
 ): Promise<Candidate[]> {
   const candidates: Candidate[] = [];
-  for (const condition of buildPriorityConditions(request, history)) {
+  for (const scope of listScopesByPriority(request, history)) {
     if (candidates.length === limit) break;
     const nearest = await findNearestProfessionals(context, {
       pickup: request.pickup,
@@ -43,7 +48,7 @@ export async function selectCandidates(
       service: request.service,
       vehicleClass: request.vehicle.class,
       limit: limit - candidates.length,
-      condition,
+      scope,
     });
     candidates.push(...nearest);
   }

@@ -1,11 +1,14 @@
-import { and, asc, eq, gt } from "drizzle-orm";
+import { and, asc, eq, gt, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { addMilliseconds } from "../core/clock";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { offers } from "../offers/tables";
+import { professionalProfiles } from "../professionals/tables";
 import { assertUnerased } from "../requests/find-requests";
 import { approximateLocation } from "../requests/locations";
 import { type RequestRow, requests, type TowRouteRow, towRoutes } from "../requests/tables";
-import { listAvailableProfessionals } from "./availability";
+import { presences } from "../tracking/tables";
+import { isAvailable } from "./availability";
 import { type InvitationWithOffer, isInvitationOpen, isOfferOfInvitation } from "./invitations";
 import { calculateEtaMinutes } from "./quotes";
 import type { IncomingRequest } from "./schemas";
@@ -48,28 +51,33 @@ export function buildIncomingRequest({
   };
 }
 
-/** Lists the requests that await the professional's answer or hold their open offer, oldest first. */
-export async function listIncomingRequests(
-  context: AppContext,
-  professionalId: string,
-): Promise<IncomingRequest[]> {
-  const [professional] = await listAvailableProfessionals(context, [professionalId]);
-  if (!professional) return [];
-
-  const now = context.clock.now();
-  const rows = await context.database
+const selectRecentInvitations = definePreparedQuery("select_recent_invitations", (database) =>
+  database
     .select({ invitation: invitations, request: requests, towRoute: towRoutes, offer: offers })
     .from(invitations)
+    .innerJoin(presences, eq(presences.professionalId, invitations.professionalId))
+    .innerJoin(professionalProfiles, eq(professionalProfiles.userId, invitations.professionalId))
     .innerJoin(requests, eq(requests.id, invitations.requestId))
     .leftJoin(towRoutes, eq(towRoutes.requestId, requests.id))
     .leftJoin(offers, isOfferOfInvitation)
     .where(
       and(
-        eq(invitations.professionalId, professionalId),
-        gt(invitations.notifiedAt, addMilliseconds(now, -SEARCH_TIMEOUT_MS)),
+        eq(invitations.professionalId, sql.placeholder("professionalId")),
+        gt(invitations.notifiedAt, sql.placeholder("notifiedAfter")),
+        isAvailable,
       ),
     )
-    .orderBy(asc(invitations.notifiedAt), asc(invitations.requestId));
+    .orderBy(asc(invitations.notifiedAt), asc(invitations.requestId)),
+);
+
+/** Lists the requests that await the professional's answer or hold their open offer, oldest first. */
+export async function listIncomingRequests(
+  context: AppContext,
+  professionalId: string,
+): Promise<IncomingRequest[]> {
+  const now = context.clock.now();
+  const notifiedAfter = addMilliseconds(now, -SEARCH_TIMEOUT_MS);
+  const rows = await selectRecentInvitations(context.database, { professionalId, notifiedAfter });
   return rows
     .filter(
       (row) => row.offer?.status === "open" || isInvitationOpen(row.invitation, row.request, now),

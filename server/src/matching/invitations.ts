@@ -1,5 +1,6 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { NotFoundError } from "../core/errors";
 import { type OfferRow, offers } from "../offers/tables";
@@ -18,54 +19,67 @@ export const isOfferOfInvitation = and(
   eq(offers.professionalId, invitations.professionalId),
 );
 
-function matchInvitation({ requestId, professionalId }: InvitationKey): SQL | undefined {
-  return and(eq(invitations.requestId, requestId), eq(invitations.professionalId, professionalId));
-}
+const isOfRequest = eq(invitations.requestId, sql.placeholder("requestId"));
+const isOfProfessional = eq(invitations.professionalId, sql.placeholder("professionalId"));
 
-function selectInvitations(
-  { database }: AppContext,
-  condition: SQL | undefined,
-): Promise<InvitationWithOffer[]> {
-  return database
+const selectInvitation = definePreparedQuery("select_invitation", (database) =>
+  database
     .select({ invitation: invitations, offer: offers })
     .from(invitations)
     .leftJoin(offers, isOfferOfInvitation)
-    .where(condition);
-}
+    .where(and(isOfRequest, isOfProfessional)),
+);
+
+const selectInvitations = definePreparedQuery("select_invitations", (database) =>
+  database
+    .select({ invitation: invitations, offer: offers })
+    .from(invitations)
+    .leftJoin(offers, isOfferOfInvitation)
+    .where(isOfRequest),
+);
+
+const selectSearchInvitations = definePreparedQuery("select_search_invitations", (database) =>
+  database
+    .select({ professionalId: invitations.professionalId, status: invitations.status })
+    .from(invitations)
+    .where(and(isOfRequest, eq(invitations.searchNumber, sql.placeholder("searchNumber")))),
+);
 
 export async function getInvitation(
-  context: AppContext,
+  { database }: AppContext,
   key: InvitationKey,
 ): Promise<InvitationWithOffer> {
-  const [row] = await selectInvitations(context, matchInvitation(key));
+  const [row] = await selectInvitation(database, key);
   if (!row) throw new NotFoundError("Request", key.requestId);
   return row;
 }
 
 /** Lists the invitations of all searches of a request. */
 export function listInvitations(
-  context: AppContext,
+  { database }: AppContext,
   requestId: string,
 ): Promise<InvitationWithOffer[]> {
-  return selectInvitations(context, eq(invitations.requestId, requestId));
+  return selectInvitations(database, { requestId });
 }
 
 export function listCurrentInvitations(
   { database }: AppContext,
-  { id, searchNumber }: RequestRow,
+  { id: requestId, searchNumber }: RequestRow,
 ): Promise<Pick<InvitationRow, "professionalId" | "status">[]> {
-  return database
-    .select({ professionalId: invitations.professionalId, status: invitations.status })
-    .from(invitations)
-    .where(and(eq(invitations.requestId, id), eq(invitations.searchNumber, searchNumber)));
+  return selectSearchInvitations(database, { requestId, searchNumber });
 }
 
 export async function setInvitationStatus(
   { database }: TransactionContext,
-  key: InvitationKey,
+  { requestId, professionalId }: InvitationKey,
   status: InvitationRow["status"],
 ): Promise<void> {
-  await database.update(invitations).set({ status }).where(matchInvitation(key));
+  await database
+    .update(invitations)
+    .set({ status })
+    .where(
+      and(eq(invitations.requestId, requestId), eq(invitations.professionalId, professionalId)),
+    );
 }
 
 export function isInvitationOpen(

@@ -1,15 +1,16 @@
 import { and, eq, inArray } from "drizzle-orm";
 import { addMilliseconds, SECOND_MS } from "../core/clock";
 import type { TransactionContext } from "../core/database/transaction";
-import { openOffers } from "../offers/offers";
+import { openOffers } from "../offers/open-offers";
 import type { ProfessionalProfileRow } from "../professionals/tables";
-import { enqueuePush } from "../push/enqueue-push";
+import { enqueuePushes } from "../push/enqueue-push";
 import { tryLockUsers } from "../requests/locking";
 import type { RequestRow, TowRouteRow } from "../requests/tables";
 import { listAvailableProfessionals } from "./availability";
 import { requestIncomingEvent, searchProgressEvent } from "./events";
 import { buildIncomingRequest } from "./incoming-requests";
 import type { Price } from "./quotes";
+import type { IncomingRequest } from "./schemas";
 import { type InvitationRow, invitations } from "./tables";
 
 const INVITATION_TIMEOUT_MS = 60 * SECOND_MS;
@@ -68,6 +69,27 @@ async function saveInvitations(
   await database.insert(invitations).values(rows);
 }
 
+async function notifyProfessionals(
+  transaction: TransactionContext,
+  notifications: { userId: string; incomingRequest: IncomingRequest }[],
+): Promise<void> {
+  for (const { userId, incomingRequest } of notifications) {
+    transaction.realtime.emit([userId], requestIncomingEvent, incomingRequest);
+  }
+  await enqueuePushes(
+    transaction,
+    notifications.map(({ userId, incomingRequest: { offer, requestId, service, priceCents } }) => ({
+      userId,
+      message: {
+        kind: offer ? "instant_quote_sent" : "incoming_request",
+        requestId,
+        service,
+        priceCents,
+      },
+    })),
+  );
+}
+
 /** Stores the invitations and automatic offers, and notifies everyone. The caller locks `request`. */
 export async function inviteProfessionals(
   transaction: TransactionContext,
@@ -86,17 +108,14 @@ export async function inviteProfessionals(
   const acceptedDrafts = drafts.filter(({ invitation }) => invitation.status === "accepted");
   const offers = await openOffers(transaction, request, acceptedDrafts);
 
-  for (const invitation of newInvitations) {
-    const { professionalId, priceCents } = invitation;
-    const offer = offers.find((row) => row.professionalId === professionalId) ?? null;
-    const incomingRequest = buildIncomingRequest({ request, towRoute, invitation, offer });
-    realtime.emit([professionalId], requestIncomingEvent, incomingRequest);
-    await enqueuePush(transaction, [professionalId], {
-      kind: offer ? "instant_quote_sent" : "incoming_request",
-      requestId: request.id,
-      service: request.service,
-      priceCents,
-    });
-  }
+  const notifications = newInvitations.map((invitation) => {
+    const userId = invitation.professionalId;
+    const offer = offers.find((row) => row.professionalId === userId) ?? null;
+    return {
+      userId,
+      incomingRequest: buildIncomingRequest({ request, towRoute, invitation, offer }),
+    };
+  });
+  await notifyProfessionals(transaction, notifications);
   realtime.emit([request.driverId], searchProgressEvent, { requestId: request.id });
 }

@@ -13,7 +13,7 @@ import {
 } from "../matching/invitations";
 import { lockRequest, lockUnsuspendedUser } from "../requests/locking";
 import { closeOpenOffers } from "./close-offers";
-import { openOffers } from "./offers";
+import { openOffers } from "./open-offers";
 import { type OfferRow, offers } from "./tables";
 
 /** Sends an offer at the invitation's price. Accepting again returns the same offer. */

@@ -5,7 +5,7 @@ import { getDriverView } from "../requests/request-views";
 import { serviceRequestSchema } from "../requests/schemas";
 import { acceptInvitation, declineInvitation } from "./answer-invitation";
 import { hireOffer } from "./hire";
-import { getOfferList } from "./offers";
+import { getOfferList } from "./list-offers";
 import { offerListSchema, sentOfferSchema } from "./schemas";
 
 export const offerRoutes: Route[] = [

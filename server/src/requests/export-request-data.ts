@@ -9,11 +9,13 @@ import { offers } from "../offers/tables";
 import { getPresence } from "../tracking/presence";
 import { presenceSchema } from "../tracking/schemas";
 import { locationPings } from "../tracking/tables";
-import { selectSummaries } from "./history";
+import { listAllJobs, listDriverRequests } from "./history";
 import { wheelPositionSchema } from "./input-schemas";
 import { requestSummarySchema } from "./schemas";
-import { requests, requestTransitions } from "./tables";
+import { requestTransitions } from "./tables";
 import { timelineEntrySchema } from "./timeline";
+
+const SINGLE_PAGE = { limit: Number.MAX_SAFE_INTEGER - 1 };
 
 const requestId = z.uuid();
 
@@ -52,8 +54,8 @@ export async function exportRequestData(
 ): Promise<z.infer<typeof requestDataExportSchema>> {
   const { database } = context;
   return {
-    requests: await selectSummaries(context, eq(requests.driverId, userId), "createdAt"),
-    jobs: await selectSummaries(context, eq(requests.professionalId, userId), "statusChangedAt"),
+    requests: (await listDriverRequests(context, userId, SINGLE_PAGE)).items,
+    jobs: (await listAllJobs(context, userId, SINGLE_PAGE)).items,
     // The reasons that a reviewer gave are about other people.
     statusChanges: await database
       .select()

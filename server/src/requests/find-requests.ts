@@ -1,5 +1,6 @@
-import { and, eq, or } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { ApiError, NotFoundError } from "../core/errors";
 import type { VehicleSnapshot } from "../vehicles/schemas";
 import type { RequestLocation } from "./locations";
@@ -21,8 +22,15 @@ export function assertRequestParty(request: RequestRow, userId: string): void {
   if (!listPartyIds(request).includes(userId)) throw new NotFoundError("Request", request.id);
 }
 
+const selectRequest = definePreparedQuery("select_request", (database) =>
+  database
+    .select()
+    .from(requests)
+    .where(eq(requests.id, sql.placeholder("requestId"))),
+);
+
 export async function getRequest({ database }: AppContext, requestId: string): Promise<RequestRow> {
-  const [request] = await database.select().from(requests).where(eq(requests.id, requestId));
+  const [request] = await selectRequest(database, { requestId });
   if (!request) throw new NotFoundError("Request", requestId);
   return request;
 }
@@ -37,20 +45,24 @@ export async function getPartyRequest(
   return request;
 }
 
+const selectActiveRequest = definePreparedQuery("select_active_request", (database) =>
+  database
+    .select()
+    .from(requests)
+    .where(
+      or(
+        and(eq(requests.driverId, sql.placeholder("userId")), isActiveRequest),
+        and(eq(requests.professionalId, sql.placeholder("userId")), isActiveJob),
+      ),
+    ),
+);
+
 /** Finds a driver's active request or a professional's active job. */
 export async function findActiveRequest(
   { database }: AppContext,
   userId: string,
 ): Promise<RequestRow | undefined> {
-  const [request] = await database
-    .select()
-    .from(requests)
-    .where(
-      or(
-        and(eq(requests.driverId, userId), isActiveRequest),
-        and(eq(requests.professionalId, userId), isActiveJob),
-      ),
-    );
+  const [request] = await selectActiveRequest(database, { userId });
   return request;
 }
 

@@ -1,11 +1,7 @@
-import { and, desc, eq, isNotNull, not, type SQL } from "drizzle-orm";
+import { and, desc, eq, isNotNull, not, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
-import {
-  buildCursorCondition,
-  buildPage,
-  type Page,
-  type PageQuery,
-} from "../core/http/pagination";
+import { definePreparedQuery } from "../core/database/prepared-query";
+import { buildPage, type Page, type PageQuery } from "../core/http/pagination";
 import { paymentRecords } from "../payments/tables";
 import { buildRating } from "../ratings/save-rating";
 import { ratings } from "../ratings/tables";
@@ -16,66 +12,66 @@ import { isActiveJob, type RequestRow, requests } from "./tables";
 const MAX_RECENT_DROPOFF_COUNT = 5;
 const SCANNED_TOW_COUNT = 50;
 
-type TimeKey = "createdAt" | "statusChangedAt";
+/** Sorts after every row, so that the first page needs no query of its own. */
+const FIRST_PAGE_CURSOR = { time: "infinity", id: "ffffffff-ffff-ffff-ffff-ffffffffffff" };
 
-/** Selects the requests that match `condition`, latest by `timeKey` first. */
-export async function selectSummaries(
-  { database }: AppContext,
-  condition: SQL | undefined,
-  timeKey: TimeKey,
-  limit?: number,
-): Promise<(RequestRow & RequestSummary)[]> {
-  const query = database
-    .select({ request: requests, payment: paymentRecords, rating: ratings })
-    .from(requests)
-    .leftJoin(paymentRecords, eq(paymentRecords.requestId, requests.id))
-    .leftJoin(ratings, eq(ratings.requestId, requests.id))
-    .where(condition)
-    .orderBy(desc(requests[timeKey]), desc(requests.id));
-  const rows = await (limit ? query.limit(limit) : query);
-  return rows.map(({ request, payment, rating }) => ({
-    ...request,
-    payment,
-    rating: rating && buildRating(rating),
-  }));
-}
-
-async function listSummaries(
+type SummaryLister = (
   context: AppContext,
+  userId: string,
+  query: PageQuery,
+) => Promise<Page<RequestRow & RequestSummary>>;
+
+/** Lists the requests that match `condition`, latest by `timeKey` first. */
+function defineSummaryLister(
+  name: string,
   condition: SQL | undefined,
-  timeKey: TimeKey,
-  { cursor, limit }: PageQuery,
-): Promise<Page<RequestSummary>> {
-  const isAfterCursor = buildCursorCondition(cursor, {
-    time: requests[timeKey],
-    id: requests.id,
-    direction: "desc",
-  });
-  const summaries = await selectSummaries(
-    context,
-    and(condition, isAfterCursor),
-    timeKey,
-    limit + 1,
+  timeKey: "createdAt" | "statusChangedAt",
+): SummaryLister {
+  const time = requests[timeKey];
+  const isAfterCursor = sql`(${time}, ${requests.id}) < (${sql.placeholder("time")}, ${sql.placeholder("id")})`;
+  const selectRows = definePreparedQuery(name, (database) =>
+    database
+      .select({ request: requests, payment: paymentRecords, rating: ratings })
+      .from(requests)
+      .leftJoin(paymentRecords, eq(paymentRecords.requestId, requests.id))
+      .leftJoin(ratings, eq(ratings.requestId, requests.id))
+      .where(and(condition, isAfterCursor))
+      .orderBy(desc(time), desc(requests.id))
+      .limit(sql.placeholder("limit")),
   );
-  return buildPage(summaries, limit, (summary) => ({ time: summary[timeKey], id: summary.id }));
+
+  return async ({ database }, userId, { cursor, limit }) => {
+    const rows = await selectRows(database, {
+      ...(cursor ?? FIRST_PAGE_CURSOR),
+      userId,
+      limit: limit + 1,
+    });
+    const summaries = rows.map(({ request, payment, rating }) => ({
+      ...request,
+      payment,
+      rating: rating && buildRating(rating),
+    }));
+    return buildPage(summaries, limit, (summary) => ({ time: summary[timeKey], id: summary.id }));
+  };
 }
 
-export function listDriverRequests(
-  context: AppContext,
-  driverId: string,
-  query: PageQuery,
-): Promise<Page<RequestSummary>> {
-  return listSummaries(context, eq(requests.driverId, driverId), "createdAt", query);
-}
+export const listDriverRequests = defineSummaryLister(
+  "select_driver_requests",
+  eq(requests.driverId, sql.placeholder("userId")),
+  "createdAt",
+);
 
-export function listEndedJobs(
-  context: AppContext,
-  professionalId: string,
-  query: PageQuery,
-): Promise<Page<RequestSummary>> {
-  const isEndedJob = and(eq(requests.professionalId, professionalId), not(isActiveJob));
-  return listSummaries(context, isEndedJob, "statusChangedAt", query);
-}
+export const listEndedJobs = defineSummaryLister(
+  "select_ended_jobs",
+  and(eq(requests.professionalId, sql.placeholder("userId")), not(isActiveJob)),
+  "statusChangedAt",
+);
+
+export const listAllJobs = defineSummaryLister(
+  "select_all_jobs",
+  eq(requests.professionalId, sql.placeholder("userId")),
+  "statusChangedAt",
+);
 
 /** Lists the driver's latest drop-offs, each address once. */
 export async function listRecentDropoffs(

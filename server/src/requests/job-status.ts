@@ -45,7 +45,7 @@ export function changeJobStatus(
     if (status === "completed") {
       if (!paymentMethod) throw new ValidationError({ paymentMethod: "required" });
       await recordPayment(transaction, requestId, paymentMethod);
-      await retainLastPing(transaction, request);
+      await retainLastPing(transaction, requestId);
     }
     await enqueuePush(transaction, [request.driverId], {
       kind: "status_changed",

@@ -9,7 +9,8 @@
  *
  * Matching needs further users after step 2. It never waits for them (tryLockUsers).
  */
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError, NotFoundError } from "../core/errors";
 import { users } from "../users/tables";
@@ -53,15 +54,19 @@ export async function tryLockUsers(
   return lockedUsers.map((user) => user.id);
 }
 
+const selectRequestForUpdate = definePreparedQuery("select_request_for_update", (database) =>
+  database
+    .select()
+    .from(requests)
+    .where(eq(requests.id, sql.placeholder("requestId")))
+    .for("no key update"),
+);
+
 export async function lockRequest(
   { database }: TransactionContext,
   requestId: string,
 ): Promise<RequestRow> {
-  const [request] = await database
-    .select()
-    .from(requests)
-    .where(eq(requests.id, requestId))
-    .for("no key update");
+  const [request] = await selectRequestForUpdate(database, { requestId });
   if (!request) throw new NotFoundError("Request", requestId);
   return request;
 }

@@ -4,13 +4,12 @@ import { getNextSearchRadiusKm } from "../matching/search";
 import { listPaymentMethods } from "../payments/payments";
 import { buildPixPayload } from "../professionals/pix";
 import { buildRating } from "../ratings/save-rating";
-import { findTracking } from "../tracking/tracking";
+import { buildTracking } from "../tracking/tracking";
 import { assertUnerased, findActiveRequest } from "./find-requests";
 import { getRequestRecords, type RequestRecords } from "./request-records";
 import type { JobView, ServiceRequest, SharedView } from "./schemas";
 import { calculateClosableTime } from "./stalled-jobs";
 import { isActiveJobStatus } from "./state-machine";
-import { listTimeline } from "./timeline";
 
 function findPixPayload({
   request,
@@ -37,22 +36,17 @@ async function buildSharedView(
   records: RequestRecords,
   viewerId: string,
 ): Promise<SharedView> {
-  const { request, towRoute, offer, payment, rating } = records;
-  const [timeline, tracking] = await Promise.all([
-    listTimeline(context, request.id),
-    findTracking(context, request),
-  ]);
+  const { request, route, offer, payment, rating, lastPing, timeline } = records;
   return {
     ...request,
-    // A transition may commit between the two reads.
-    timeline: timeline.slice(0, request.version),
-    tracking,
-    route: towRoute?.route ?? null,
+    route,
+    timeline,
+    tracking: lastPing && (await buildTracking(context, request, lastPing)),
     paymentMethods: offer ? listPaymentMethods(offer) : [],
     pixPayload: findPixPayload(records),
     payment,
     rating: rating && buildRating(rating),
-    closableAt: calculateClosableTime(request, viewerId, tracking?.at),
+    closableAt: calculateClosableTime(request, viewerId, lastPing?.at),
   };
 }
 

@@ -35,7 +35,7 @@ export function closeStalledJob(
     const request = await lockPartyRequest(transaction, actor.userId, requestId);
     if (request.status === "cancelled") return;
 
-    const lastPing = await findLastPing(transaction, request);
+    const lastPing = await findLastPing(transaction, requestId);
     const closableAt = calculateClosableTime(request, actor.userId, lastPing?.at);
     if (!closableAt || closableAt > transaction.clock.now()) {
       throw new ApiError(

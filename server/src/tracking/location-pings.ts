@@ -1,33 +1,37 @@
-import { and, desc, eq, inArray, lt, not } from "drizzle-orm";
+import { and, eq, inArray, lt, not, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { AppContext } from "../context";
 import { addMilliseconds, DAY_MS } from "../core/clock";
 import { defineJobHandler } from "../core/jobs/define-job";
-import type { RequestRow } from "../requests/tables";
+import { requests } from "../requests/tables";
 import { locationPings } from "./tables";
 
 const PING_RETENTION_MS = 30 * DAY_MS;
 const PURGE_BATCH_SIZE = 10_000;
 
-/** Ignores the pings of a professional who was hired earlier and cancelled. */
+export type LastPing = Pick<typeof locationPings.$inferSelect, "id" | "position" | "at">;
+
+/** Joins a row of `requests` with the last ping of its current professional. */
+export const isLastPingOfRequest = sql`${locationPings.id} = (
+  select id from ${locationPings} ping
+  where ping.request_id = ${requests.id} and ping.professional_id = ${requests.professionalId}
+  order by at desc, id desc limit 1)`;
+
 export async function findLastPing(
   { database }: AppContext,
-  { id: requestId, professionalId }: RequestRow,
-): Promise<typeof locationPings.$inferSelect | undefined> {
-  if (!professionalId) return undefined;
+  requestId: string,
+): Promise<LastPing | undefined> {
+  const { id, position, at } = locationPings;
   const [ping] = await database
-    .select()
-    .from(locationPings)
-    .where(
-      and(eq(locationPings.requestId, requestId), eq(locationPings.professionalId, professionalId)),
-    )
-    .orderBy(desc(locationPings.at), desc(locationPings.id))
-    .limit(1);
+    .select({ id, position, at })
+    .from(requests)
+    .innerJoin(locationPings, isLastPingOfRequest)
+    .where(eq(requests.id, requestId));
   return ping;
 }
 
-export async function retainLastPing(context: AppContext, request: RequestRow): Promise<void> {
-  const ping = await findLastPing(context, request);
+export async function retainLastPing(context: AppContext, requestId: string): Promise<void> {
+  const ping = await findLastPing(context, requestId);
   if (!ping) return;
   await context.database
     .update(locationPings)

@@ -6,7 +6,7 @@ import { isActiveJob } from "../requests/tables";
 import type { TrackedJob } from "./tracking";
 
 /** Pings that arrive within this time share one statement and one commit. */
-const BATCH_WINDOW_MS = 5;
+const BATCH_WINDOW_MS = 10;
 
 interface ReceivedPing {
   professionalId: string;

@@ -29,6 +29,6 @@ export async function findTracking(
   request: RequestRow,
 ): Promise<Tracking | null> {
   if (!isActiveJobStatus(request.status)) return null;
-  const ping = await findLastPing(context, request);
+  const ping = await findLastPing(context, request.id);
   return ping ? buildTracking(context, request, ping) : null;
 }

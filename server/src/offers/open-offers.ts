@@ -1,53 +1,18 @@
-import { and, asc, eq, sql } from "drizzle-orm";
-import type { AppContext } from "../context";
+import { sql } from "drizzle-orm";
 import type { TransactionContext } from "../core/database/transaction";
-import { listCurrentInvitations } from "../matching/invitations";
 import { calculateEtaMinutes } from "../matching/quotes";
 import type { InvitationRow } from "../matching/tables";
-import { type ProfessionalProfileRow, professionalProfiles } from "../professionals/tables";
+import type { ProfessionalProfileRow } from "../professionals/tables";
 import { enqueuePush } from "../push/enqueue-push";
-import { getPartyRequest } from "../requests/find-requests";
 import type { RequestRow } from "../requests/tables";
 import { offerNewEvent } from "./events";
-import type { Offer, OfferList } from "./schemas";
+import { listOpenOffers } from "./list-offers";
 import { type OfferRow, offers } from "./tables";
 
-export interface OfferDraft {
+interface OfferDraft {
   invitation: InvitationRow;
   profile: ProfessionalProfileRow;
   isInstant: boolean;
-}
-
-async function listOpenOffers({ database }: AppContext, requestId: string): Promise<Offer[]> {
-  const { userId, legalName, truckType, ratingAverage, ratingCount } = professionalProfiles;
-  const rows = await database
-    .select({
-      offer: offers,
-      professional: { id: userId, legalName, truckType, ratingAverage, ratingCount },
-    })
-    .from(offers)
-    .innerJoin(professionalProfiles, eq(userId, offers.professionalId))
-    .where(and(eq(offers.requestId, requestId), eq(offers.status, "open")))
-    .orderBy(asc(offers.createdAt), asc(offers.id));
-  return rows.map(({ offer, professional }) => ({ ...offer, professional }));
-}
-
-export async function getOfferList(
-  context: AppContext,
-  driverId: string,
-  requestId: string,
-): Promise<OfferList> {
-  const request = await getPartyRequest(context, driverId, requestId);
-  const [items, invitations] = await Promise.all([
-    listOpenOffers(context, requestId),
-    listCurrentInvitations(context, request),
-  ]);
-  return {
-    items,
-    nextCursor: null,
-    notifiedCount: invitations.length,
-    answeredCount: invitations.filter((invitation) => invitation.status !== "pending").length,
-  };
 }
 
 /** A closed offer reopens with a new ETA and keeps its id and price. */
