@@ -55,15 +55,15 @@ export function TrackingActions({ request }: { request: ServiceRequest }): React
       </View>
       {pixPayload ? <CopyPixButton payload={pixPayload} /> : null}
       <View className="flex-row flex-wrap justify-around">
+        {isCancellable(status) && (
+          <CancelRequestButton request={request} label={t("tracking.cancel.action")} />
+        )}
         <Button
           label={t("reports.title")}
           variant="text"
           size="touchTarget"
           onPress={() => navigateTo({ name: "ReportProblem", params })}
         />
-        {isCancellable(status) && (
-          <CancelRequestButton request={request} label={t("tracking.cancel.action")} />
-        )}
       </View>
     </View>
   );

@@ -67,7 +67,7 @@ export function TrackingHeadline({ request }: { request: ServiceRequest }): Reac
           <Text variant="title" isCompact>
             {formatMoney(request.priceCents)}
           </Text>
-          <Text variant="small" color="onSurfaceVariant" isCompact>
+          <Text variant="caption" color="onSurfaceVariant" className="py-0.5" isCompact>
             {t("activity.fixedPrice")}
           </Text>
         </View>

@@ -51,17 +51,19 @@ export function TrackingMap({ request, focusRevision }: TrackingMapProps): React
 export function TrackingMapControls({ onRecenter }: { onRecenter(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View pointerEvents="box-none" className="flex-row justify-between">
-      <BackButton isFloating />
-      <View className="flex-row gap-2">
+    <>
+      <View pointerEvents="box-none" className="flex-row justify-between">
+        <BackButton isFloating />
+        <EmergencyButton variant="floating" />
+      </View>
+      <View className="self-end">
         <IconButton
           icon="crosshairs-gps"
           accessibilityLabel={t("tracking.recenter")}
           onPress={onRecenter}
           isFloating
         />
-        <EmergencyButton variant="floating" />
       </View>
-    </View>
+    </>
   );
 }

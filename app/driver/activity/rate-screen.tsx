@@ -16,6 +16,7 @@ import { useHardwareBack } from "@/hooks/use-hardware-back";
 import { useSaveRatingMutation } from "@/hooks/use-ratings";
 import { useToast } from "@/hooks/use-toast";
 import type { ServiceRequest } from "@/lib/api/generated";
+import { formatDateTime } from "@/lib/i18n/format";
 import { MAX_COMMENT_LENGTH, ratingFormSchema } from "@/lib/input/rating";
 import { goBack, navigateTo, resetHistory } from "@/lib/navigation/navigation";
 
@@ -103,7 +104,11 @@ export function RateScreen({ request }: { request: ServiceRequest }): ReactEleme
         label={t("rating.comment")}
         isLabelHidden
         placeholder={t("rating.commentPlaceholder")}
-        hint={t("rating.commentHint")}
+        hint={
+          rating
+            ? t("rating.editableUntil", { time: formatDateTime(rating.editableUntil) })
+            : t("rating.commentHint")
+        }
         maxLength={MAX_COMMENT_LENGTH}
         multiline
       />

@@ -2,7 +2,7 @@ import type { activity as source } from "../pt-br/activity";
 
 export const activity: typeof source = {
   title: "Activity",
-  subtitle: "Your requests, newest first.",
+  subtitle: "Ongoing and past requests.",
   empty: "No requests yet",
   emptyHint: "When you ask for help, it shows up here.",
   requestHelp: "Request help",

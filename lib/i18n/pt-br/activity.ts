@@ -1,8 +1,8 @@
 export const activity = {
   title: "Atividade",
-  subtitle: "Seus pedidos, do mais recente ao mais antigo.",
+  subtitle: "Pedidos em andamento e anteriores.",
   empty: "Nenhum pedido ainda",
-  emptyHint: "Quando você pedir socorro, ele aparece aqui.",
+  emptyHint: "Seus pedidos de socorro ficam aqui.",
   requestHelp: "Pedir socorro",
   rate: "Avaliar",
   detailTitle: "Pedido",

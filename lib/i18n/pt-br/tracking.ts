@@ -1,8 +1,8 @@
 export const tracking = {
-  arrivesIn: "Chega em {{minutes}} min",
-  dropoffIn: "Destino em {{minutes}} min",
+  arrivesIn: "Chega em {{minutes}}\u00A0min",
+  dropoffIn: "Destino em {{minutes}}\u00A0min",
   arrived: "Chegou ao local",
-  positionAge: "Posição atualizada {{age}}",
+  positionAge: "Localizado {{age}}",
   noPosition: "Aguardando a posição",
   checkPlate: "Confira a placa antes de entregar a chave.",
   recenter: "Centralizar o mapa",

@@ -52,6 +52,7 @@ export const scenes: Scene[] = [
     name: "activity-error",
     ...activity,
     api: { "GET /requests": createErrorReply("internal_error") },
+    prepare: (page) => page.getByText("Não foi possível carregar").waitFor(),
   },
   { name: "activity-offline", ...activity, api: { "GET /requests": HISTORY }, prepare: goOffline },
   { name: "activity-detail", isMainFlow: true, ...createDetailSetup(COMPLETED_REQUEST) },

@@ -31,11 +31,33 @@ const LONGEST_OFFERS: Offer[] = [
   },
 ];
 
+/** Offers stay invisible until their entering animation starts. */
+function waitForOffers(page: Page) {
+  return page
+    .getByRole("button", { name: /^Contratar/ })
+    .first()
+    .click({ trial: true });
+}
+
 function createSetup(offers: Offer[], api: ApiStubs = {}, request = createServiceRequest()) {
-  return createRequestSetup(request, {
-    "GET /requests/{id}/offers": createOfferList(offers),
-    ...api,
-  });
+  return {
+    ...createRequestSetup(request, {
+      "GET /requests/{id}/offers": createOfferList(offers),
+      ...api,
+    }),
+    prepare: offers.length > 0 ? waitForOffers : undefined,
+  };
+}
+
+function createUnavailableOfferStubs(): ApiStubs {
+  let openOffers = OFFERS;
+  return {
+    "GET /requests/{id}/offers": () => createOfferList(openOffers),
+    "POST /requests/{id}/hire": () => {
+      openOffers = [FASTEST_OFFER, BEST_RATED_OFFER];
+      return createErrorReply("offer_unavailable");
+    },
+  };
 }
 
 function openOffer(page: Page) {
@@ -56,7 +78,11 @@ export const scenes: Scene[] = [
     device: { notificationPermission: "denied" },
   },
   { name: "offers-longest", isMainFlow: true, ...createSetup(LONGEST_OFFERS) },
-  { name: "offers-offline", ...createSetup(OFFERS), prepare: goOffline },
+  {
+    name: "offers-offline",
+    ...createSetup(OFFERS),
+    prepare: (page) => waitForOffers(page).then(() => goOffline(page)),
+  },
   {
     name: "offers-error",
     ...createSetup([], { "GET /requests/{id}/offers": createErrorReply("internal_error") }),
@@ -85,7 +111,7 @@ export const scenes: Scene[] = [
   },
   {
     name: "offers-hire-unavailable",
-    ...createSetup(OFFERS, { "POST /requests/{id}/hire": createErrorReply("offer_unavailable") }),
+    ...createSetup(OFFERS, createUnavailableOfferStubs()),
     prepare: hireOffer,
   },
   { name: "offers-detail", isMainFlow: true, ...createSetup(OFFERS), prepare: openOffer },
