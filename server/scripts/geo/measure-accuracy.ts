@@ -8,7 +8,7 @@ import { createDatabase } from "../../src/core/database/client";
 import { resolveArgumentPath } from "../../src/geodata/resolve-argument-path";
 import { prepareDatabase } from "../../src/prepare-database";
 import { loadEstimateRouter, loadStreetRouter } from "../../src/routing/load-routers";
-import { planRoute } from "../../src/routing/plan-routes";
+import { planRoute } from "../../src/routing/route-planner";
 import { parseReferenceRoutes } from "./reference-routes";
 
 const USAGE = "Usage: npm run geo:accuracy -- FILE.csv [--bundled]";

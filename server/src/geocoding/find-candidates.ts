@@ -4,7 +4,7 @@ import type { Coordinates } from "../core/coordinates";
 import { toGeography } from "../core/database/columns";
 import { coverageAreas } from "../coverage/tables";
 import type { Area } from "./describe-area";
-import { buildExactQuery, buildIndexQueries } from "./lexemes";
+import { buildExactQuery, buildIndexQueries, type IndexQueries } from "./lexemes";
 import type { QueryTerm } from "./query-terms";
 import { type PlaceRow, places } from "./tables";
 
@@ -25,10 +25,7 @@ function selectMatches(condition: SQL): SQL {
 }
 
 /** Searches near the user only if the search of the whole country was cut off. */
-function selectStreetLevelMatches(
-  exactQuery: string,
-  indexQueries: { anywhere: string; nearby?: string },
-): SQL {
+function selectStreetLevelMatches(exactQuery: string, indexQueries: IndexQueries): SQL {
   // ts_match_vq is @@ without the index. Materializing keeps the limit from causing a table scan.
   const selectFirstMatches = (indexQuery: string): SQL => sql`
     with matches as materialized (${selectMatches(sql`kind not in ('city', 'district')
@@ -52,10 +49,8 @@ function selectScopes(terms: QueryTerm[], { position, kinds }: CandidateFilter):
   const scopes = areaKinds.map((kind) =>
     selectMatches(sql`kind = ${kind} and search_vector @@ ${exactQuery}::tsquery`),
   );
-  const indexQueries = buildIndexQueries(terms, position);
-  if (indexQueries && kinds !== "areas")
-    scopes.push(selectStreetLevelMatches(exactQuery, indexQueries));
-  return scopes;
+  if (kinds === "areas") return scopes;
+  return [...scopes, selectStreetLevelMatches(exactQuery, buildIndexQueries(terms, position))];
 }
 
 /** Returns the places that match every term, unranked. */

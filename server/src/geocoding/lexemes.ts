@@ -50,16 +50,17 @@ export function buildExactQuery(terms: QueryTerm[]): string {
   return buildQuery(terms, (prefix) => `${prefix}:*`);
 }
 
-/**
- * Builds two fast tsqueries whose results buildExactQuery then filters: for anywhere, and for the
- * nine cells around `position`. Returns undefined if no term is long enough.
- */
-export function buildIndexQueries(
-  terms: QueryTerm[],
-  position?: Coordinates,
-): { anywhere: string; nearby?: string } | undefined {
+/** Fast tsqueries whose results buildExactQuery then filters. */
+export interface IndexQueries {
+  anywhere: string;
+  /** Limited to the nine cells around the user. */
+  nearby?: string;
+}
+
+export function buildIndexQueries(terms: QueryTerm[], position?: Coordinates): IndexQueries {
   const firstTerm = terms.find(({ typed }) => !isShortWord(typed));
-  if (!firstTerm) return undefined;
+  // One or two letters start too many names, so on their own they match whole words, as in "Rua B".
+  if (!firstTerm) return { anywhere: buildQuery(terms, (word) => word) };
 
   const anywhere = buildQuery(terms, (prefix) => `${prefix.slice(0, MAX_PREFIX_LENGTH)}*`);
   if (!position) return { anywhere };

@@ -5,7 +5,7 @@ import type { Coordinates } from "../core/coordinates";
 import { createDatabase, createPool } from "../core/database/client";
 import { createLogger, serializeError } from "../core/logger";
 import { findLatestImportId, loadEstimateRouter, loadStreetRouter } from "./load-routers";
-import { planApproachDistancesKm, planRoute, type Routers } from "./plan-routes";
+import { planApproachDistancesKm, planRoute, type Routers } from "./route-planner";
 import type { RoadRoute } from "./route-calculator";
 
 async function loadRouters(databaseUrl: string): Promise<Routers & { importId: number | null }> {

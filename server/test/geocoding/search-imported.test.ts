@@ -25,6 +25,7 @@ describe("GET /geocoding/search after an import", () => {
     ["av. brig. faria li", "street", "Avenida Brigadeiro Faria Lima"],
     ["faria lima, sao paulo", "street", "Avenida Brigadeiro Faria Lima"],
     ["rod. pres. dutra", "street", "Rodovia Presidente Dutra"],
+    ["tv b", "street", "Travessa B"],
     ["br116", "highway", "BR-116"],
     ["vl aurora", "district", "Vila Aurora"],
     ["posto petrosol", "fuel_station", "Posto Petrosol"],

@@ -5,6 +5,7 @@ export const TOWN = [
   createRoad("1,0 1,1", { name: "Rua 25 de Março" }),
   createRoad("2,0 2,1", { name: "Avenida Brigadeiro Faria Lima", postal_code: "04538-132" }),
   createRoad("0,0 0,1", { name: "Rua das Flores" }),
+  createRoad("0,1 1,1", { name: "Travessa B" }),
   // In Campinas.
   createRoad("-41,73 -41,74", { name: "Rua das Flores" }),
   createRoad("-41,73 -42,73", { name: "Rua dos Ipês" }),

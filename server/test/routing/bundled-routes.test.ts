@@ -5,7 +5,7 @@ import { calculateStraightLineKm } from "../../src/core/coordinates";
 import { coverageAreas } from "../../src/coverage/tables";
 import { LineIndexBuilder } from "../../src/routing/geometry/line-index";
 import { loadEstimateRouter } from "../../src/routing/load-routers";
-import { MAX_GEOMETRY_POINT_COUNT, planRoute } from "../../src/routing/plan-routes";
+import { MAX_GEOMETRY_POINT_COUNT, planRoute } from "../../src/routing/route-planner";
 import { getSeat } from "../support/geodata";
 import { moveNorth, SALVADOR, SAO_PAULO } from "../support/locations";
 import { server } from "../support/test-server";

@@ -1,6 +1,6 @@
 import { calculateStraightLineKm, type Coordinates } from "../../src/core/coordinates";
 import { interpolatePoint, listSegments, type Segment } from "../../src/routing/geometry/polyline";
-import { planRoute, type Routers } from "../../src/routing/plan-routes";
+import { planRoute, type Routers } from "../../src/routing/route-planner";
 
 const STEP_KM = 0.1;
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { loadEstimateRouter, loadStreetRouter } from "../../src/routing/load-routers";
-import { planApproachDistancesKm, planRoute } from "../../src/routing/plan-routes";
+import { planApproachDistancesKm, planRoute } from "../../src/routing/route-planner";
 import { createPoint, createRoad, createShape, importShapes } from "../support/geodata";
 import type { OsmShape } from "../support/osm-file";
 import { server } from "../support/test-server";
