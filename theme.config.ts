@@ -15,6 +15,7 @@ const darkColors = {
   warning: "#FBBF24",
   error: "#F87171",
   tertiary: "#A78BFA",
+  star: "#FBBF24",
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -36,6 +37,7 @@ const lightColors: Colors = {
   warning: "#A15C07",
   error: "#C81E1E",
   tertiary: "#6D28D9",
+  star: "#D97706",
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };

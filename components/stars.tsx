@@ -15,7 +15,7 @@ export function Stars({ count, size = 16 }: { count: number; size?: number }): R
         <Icon
           key={value}
           name={value <= count ? "star" : "star-outline"}
-          color={value <= count ? "warning" : "onSurfaceVariant"}
+          color={value <= count ? "star" : "onSurfaceVariant"}
           size={size}
         />
       ))}
@@ -45,7 +45,7 @@ export function RatingSummary({
       aria-label={t("common.ratingSummary", { average: formatRating(average), count })}
       className="flex-row items-center gap-1"
     >
-      <Icon name="star" color="warning" size={16} />
+      <Icon name="star" color="star" size={16} />
       <Text variant="smallStrong">{formatRating(average)}</Text>
       <Text variant="small" color="onSurfaceVariant">
         ({formatNumber(count)})

@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineBanner } from "@/components/ui/offline-banner";
-import { radii } from "@/theme.config";
+import { radii, sizes } from "@/theme.config";
 import { MapInsetsContext } from "./route-map";
 
 interface MapScreenProps extends PropsWithChildren {
@@ -36,9 +36,9 @@ export function MapScreen({
       {header ? <View style={{ paddingTop: insets.top }}>{header}</View> : null}
       <View
         className="flex-1"
-        style={{ minHeight: header ? radii.sheet : "28%", marginBottom: -radii.sheet }}
+        style={{ minHeight: header ? radii.sheet : "40%", marginBottom: -radii.sheet }}
       >
-        <MapInsetsContext value={{ top: mapTopInset + radii.sheet, bottom: radii.sheet }}>
+        <MapInsetsContext value={{ top: mapTopInset + sizes.touchTarget / 2, bottom: radii.sheet }}>
           {map}
         </MapInsetsContext>
         <View

@@ -4,10 +4,10 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useServices } from "@/hooks/use-runtime";
 import { useTheme } from "@/hooks/use-theme";
 import type { Coordinates } from "@/lib/api/generated";
-import type { MapViewProps } from "@/lib/services/map-view";
+import { MAP_MARKER_SIZE, type MapViewProps } from "@/lib/services/map-view";
 import { isPin, MapMarkerView, type MarkerKind } from "./map-marker-view";
 
-const FOCUS_MARGIN = 44;
+const FOCUS_MARGIN = 32;
 const PIN_ANCHOR = { x: 0.5, y: 0.92 };
 const DISC_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -53,7 +53,7 @@ export function RouteMap({
   const stableFocus = useMemo((): Coordinates[] => JSON.parse(focusJson).points, [focusJson]);
   const focusPadding = useMemo(
     () => ({
-      top: top + FOCUS_MARGIN,
+      top: top + MAP_MARKER_SIZE,
       right: FOCUS_MARGIN,
       bottom: bottom + FOCUS_MARGIN,
       left: FOCUS_MARGIN,

@@ -39,6 +39,7 @@ export class FakeDevice {
   readonly secureStorage = new Map<string, string>();
   readonly notificationTapListeners = new Set<(data: Record<string, unknown>) => void>();
   readonly openedUrls: string[] = [];
+  readonly deletedImageUris: string[] = [];
   readonly sharedTexts: string[] = [];
   readonly sharedFiles: { fileName: string; content: string }[] = [];
   readonly feedback: ("success" | "alert")[] = [];

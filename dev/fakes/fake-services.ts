@@ -46,6 +46,7 @@ export function createFakeServices(
     notifications: createFakeNotificationService(device),
     imagePicker: {
       pickImage: async () => state.getState().imagePickResult,
+      deleteImage: (uri) => void device.deletedImageUris.push(uri),
       createFormDataPart: async (uri) => new Blob([uri]),
     },
     network: {

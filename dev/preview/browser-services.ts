@@ -24,6 +24,7 @@ export const fileInputImagePicker: ImagePickerService = {
       };
       input.click();
     }),
+  deleteImage: (uri) => URL.revokeObjectURL(uri),
   createFormDataPart: async (uri) => (await fetch(uri)).blob(),
 };
 

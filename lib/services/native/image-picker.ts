@@ -41,6 +41,11 @@ export const nativeImagePicker: ImagePickerService = {
       : { status: "cancelled" };
   },
 
+  deleteImage(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
   // React Native's FormData streams a file from this descriptor, where the DOM types expect a Blob.
   createFormDataPart: async (uri) =>
     ({ uri, name: "photo.jpg", type: "image/jpeg" }) as unknown as Blob,
