@@ -14,6 +14,8 @@ const DRAFT_KEY = "request-draft";
 
 interface RequestDraftState {
   draft: RequestDraft;
+  /** Returns the current draft, for code that continues after an await. */
+  getDraft(): RequestDraft;
   updateDraft(changes: Partial<RequestDraft>): void;
   updatePickup(changes: LocationDraft): void;
   updateDropoff(changes: LocationDraft): void;
@@ -28,6 +30,7 @@ export function useRequestDraft(): RequestDraftState {
 
   return {
     draft: useSyncExternalStore(subscribe, getDraft),
+    getDraft,
     updateDraft,
     updatePickup(changes) {
       const { pickup, dropoff } = getDraft();

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { LocationAccessNotice, NoFixNotice } from "@/components/location/location-access-notice";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
@@ -21,9 +22,13 @@ function PositionFooter(): ReactElement {
   const status = t(isLoading ? "location.locating" : "emergency.positionUnknown");
   return (
     <>
-      <Text variant="small" color="onSurfaceVariant" className="pt-2 text-center" selectable>
-        {position ? t("emergency.position", { coordinates: formatCoordinates(position) }) : status}
-      </Text>
+      <View className="border-t border-outline pt-2">
+        <Text variant="small" color="onSurfaceVariant" className="text-center" selectable>
+          {position
+            ? t("emergency.position", { coordinates: formatCoordinates(position) })
+            : status}
+        </Text>
+      </View>
       <PositionSmsButton position={position} />
     </>
   );

@@ -16,8 +16,7 @@ export function AddressDetailField({
   return (
     <TextField
       label={t("location.detail")}
-      isLabelHidden
-      placeholder={t("location.detail")}
+      placeholder={t("location.detailPlaceholder")}
       value={value}
       maxLength={MAX_ADDRESS_DETAIL_LENGTH}
       autoComplete="off"

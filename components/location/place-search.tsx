@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { ListScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
-import { Text } from "@/components/ui/text";
 import { usePlaceSearch } from "@/hooks/use-geocoding";
-import type { Coordinates, Place } from "@/lib/api/generated";
+import type { Coordinates } from "@/lib/api/generated";
 import { createPlaceSelection, type LocationDraft } from "@/lib/request-draft/draft";
 import { PlaceResults } from "./place-results";
+import { SearchExamples } from "./search-examples";
 
 interface PlaceSearchProps extends PropsWithChildren {
   header: ReactNode;
@@ -29,10 +29,6 @@ export function PlaceSearch({
   const text = location.searchText ?? "";
   const search = usePlaceSearch(text, position);
 
-  function selectPlace(place: Place): void {
-    onChange(createPlaceSelection(place));
-  }
-
   return (
     <ListScreen header={header}>
       <SearchField
@@ -48,13 +44,14 @@ export function PlaceSearch({
         contentContainerClassName="gap-3 pb-4"
       >
         {text.trim() ? (
-          <PlaceResults search={search} onSelect={selectPlace} />
+          <PlaceResults
+            search={search}
+            onSelect={(place) => onChange(createPlaceSelection(place))}
+          />
         ) : (
           <>
             {children}
-            <Text variant="small" color="onSurfaceVariant" className="pt-1">
-              {t("location.search.hint")}
-            </Text>
+            <SearchExamples />
           </>
         )}
       </ScrollView>

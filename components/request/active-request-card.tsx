@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RouteSummary } from "@/components/route-summary";
 import { StatusPill } from "@/components/status-pill";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
@@ -10,25 +9,14 @@ import { Text } from "@/components/ui/text";
 import type { ServiceRequest } from "@/lib/api/generated";
 import { formatMoney } from "@/lib/i18n/format";
 import { navigateTo } from "@/lib/navigation/navigation";
-import { ServiceHeading } from "./service-heading";
+import { RequestOverview } from "./request-overview";
 
 export function ActiveRequestCard({ request }: { request: ServiceRequest }): ReactElement {
   const { t } = useTranslation();
-  const { id, service, status, vehicle, route, pickup, dropoff, professional, priceCents } =
-    request;
+  const { id, status, professional, priceCents } = request;
   return (
     <Card borderColor="primary" className="gap-3">
-      <ServiceHeading
-        service={service}
-        vehicle={vehicle}
-        route={route}
-        trailing={<StatusPill status={status} />}
-      />
-      <View className="h-px bg-outline" />
-      <RouteSummary
-        pickup={{ title: pickup.address, subtitle: pickup.area }}
-        dropoff={dropoff && { title: dropoff.address, subtitle: dropoff.area }}
-      />
+      <RequestOverview {...request} trailing={<StatusPill status={status} />} />
       {professional && priceCents !== null && (
         <View className="border-t border-outline pt-3">
           <DetailRow

@@ -16,10 +16,10 @@ function CurrentArea(): ReactElement {
   const { t } = useTranslation();
   const { data: address } = usePinAddress(usePositionQuery("home").data);
   return (
-    <View pointerEvents="none" className="-mt-2 flex-row flex-wrap items-center gap-2 px-4 pb-2">
+    <View className="-mt-1 flex-row flex-wrap items-center gap-2 px-4 pb-2">
       <View className="max-w-full flex-row items-center gap-1">
         <Icon name={address ? "map-marker" : "clock-outline"} color="primaryText" size={16} />
-        <Text variant="small" color="onSurfaceVariant" className="shrink" numberOfLines={2}>
+        <Text variant="small" color="onSurfaceVariant" className="shrink" isCompact>
           {address ? describeArea(address) : t("request.home.availability")}
         </Text>
       </View>

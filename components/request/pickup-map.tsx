@@ -10,13 +10,12 @@ import { PinMap } from "@/components/location/pin-map";
 import { SearchButton } from "@/components/location/search-button";
 import { MapScreen } from "@/components/map/map-screen";
 import { IconButton } from "@/components/ui/icon-button";
-import { Notice } from "@/components/ui/notice";
 import { Pill } from "@/components/ui/pill";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePinAddress } from "@/hooks/use-geocoding";
 import { useRequestDraft } from "@/hooks/use-request-draft";
 import { useTheme } from "@/hooks/use-theme";
 import { createRequestLocation, type Pin } from "@/lib/request-draft/pin";
+import { NotCoveredNotice } from "./not-covered-notice";
 
 function LocateButton({ isBusy, onPress }: { isBusy: boolean; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -34,19 +33,6 @@ function LocateButton({ isBusy, onPress }: { isBusy: boolean; onPress(): void })
         />
       )}
     </View>
-  );
-}
-
-function NotCoveredNotice(): ReactElement {
-  const { t } = useTranslation();
-  useAnnouncement(t("errors.not_covered"));
-  return (
-    <Notice
-      tone="error"
-      icon="map-marker-off"
-      title={t("errors.not_covered")}
-      message={t("request.pickup.notCoveredHint")}
-    />
   );
 }
 

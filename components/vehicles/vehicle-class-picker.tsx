@@ -28,14 +28,19 @@ export function VehicleClassPicker({ value, onChange }: VehicleClassPickerProps)
               aria-label={label}
               aria-checked={isSelected}
               onPress={() => onChange(vehicleClass)}
-              className={`min-w-[31%] grow items-center rounded-control border bg-surface px-1 py-2 active:opacity-70 ${isSelected ? "border-primary" : "border-outline"}`}
+              className={`w-1/4 grow items-center justify-center rounded-control border bg-surface py-1.5 active:opacity-70 ${isSelected ? "border-primary" : "border-outline"}`}
             >
               <Icon
                 name={VEHICLE_CLASS_ICONS[vehicleClass]}
                 color={isSelected ? "primaryText" : "onSurfaceVariant"}
-                size={30}
+                size={28}
               />
-              <Text variant="captionStrong" color={isSelected ? "primaryText" : "onSurface"}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? "primaryText" : "onSurface"}
+                className="text-center"
+                isCompact
+              >
                 {label}
               </Text>
             </Pressable>

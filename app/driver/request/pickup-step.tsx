@@ -6,10 +6,28 @@ import { PlaceSearch } from "@/components/location/place-search";
 import { LocatingView } from "@/components/request/locating-view";
 import { PickupMap } from "@/components/request/pickup-map";
 import { StepHeader } from "@/components/request/step-header";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useLocationAccess, usePositionQuery } from "@/hooks/use-location";
 import { useRequestDraft } from "@/hooks/use-request-draft";
 import { useToast } from "@/hooks/use-toast";
 import type { Service } from "@/lib/api/generated";
+
+/** A first request is the usual time to grant the permission, so that state gets a main button. */
+function AccessPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const { access, requestAccess } = useLocationAccess();
+  if (access !== "undetermined")
+    return <LocationAccessNotice hint={t("request.pickup.searchInstead")} />;
+
+  return (
+    <EmptyState
+      picture="crosshairs-gps"
+      title={t("location.access.undetermined.title")}
+      message={t("location.access.undetermined.message")}
+      action={{ label: t("location.allow"), onPress: requestAccess }}
+    />
+  );
+}
 
 export function PickupStep({
   service,
@@ -20,7 +38,7 @@ export function PickupStep({
 }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { draft, updatePickup } = useRequestDraft();
+  const { draft, getDraft, updatePickup } = useRequestDraft();
   const { access } = useLocationAccess();
   const gps = usePositionQuery("pickup");
   const [focusRevision, setFocusRevision] = useState(0);
@@ -33,6 +51,9 @@ export function PickupStep({
   async function movePinToGps(): Promise<void> {
     updatePickup({ searchText: undefined });
     const { isSuccess } = await gps.refetch();
+    const { pickup } = getDraft();
+    const isSuperseded = pickup.pin !== draft.pickup.pin || pickup.confirmed !== undefined;
+    if (isSuperseded) return;
     if (!isSuccess) return showToast(t("location.noFix.title"));
     updatePickup({ pin: undefined });
     setFocusRevision((revision) => revision + 1);
@@ -47,7 +68,7 @@ export function PickupStep({
   if (isSearchOpen || isSearchOnly) {
     return (
       <PlaceSearch header={header} location={draft.pickup} position={pin} onChange={updatePickup}>
-        <LocationAccessNotice hint={t("request.pickup.searchInstead")} />
+        <AccessPrompt />
         {access === "granted" && gps.isError && <NoFixNotice onRetry={movePinToGps} />}
         {!isGpsUnavailable && (
           <PlaceRow

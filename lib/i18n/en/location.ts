@@ -32,7 +32,25 @@ export const location: typeof source = {
   locating: "Finding your location…",
   search: {
     label: "Search address or highway",
-    hint: "Try a street and number, a CEP, a highway and km (BR-116 km 230), coordinates or a map link.",
+    examplesTitle: "Ways to search",
+    examples: {
+      address: {
+        label: "Street and number",
+        value: "Av. Paulista, 1000",
+      },
+      highway: {
+        label: "Highway and km",
+        value: "BR-116 km 230",
+      },
+      postcode: {
+        label: "Postcode (CEP)",
+        value: "01310-100",
+      },
+      coordinates: {
+        label: "Link or coordinates",
+        value: "-23.5614, -46.6559",
+      },
+    },
     emptyTitle: "No places found",
     emptyMessage: "Search for the district or city, then adjust the pin on the map.",
   },
@@ -41,11 +59,12 @@ export const location: typeof source = {
     slow: "The connection is slow.",
   },
   unnamedPin: "Point on the map",
+  detailPlaceholder: "Optional",
   detail: "Number, km or landmark",
   pinHint: "To adjust it, tap the map or drag the pin.",
   approximatePin: {
     title: "This point is approximate",
-    message: "Tap the map or drag the pin to the exact spot.",
+    message: "Tap the exact spot or drag the pin.",
     question: "Is the pin in the right spot?",
     consequence: "The professional drives to the pin, and the fixed price depends on it.",
     confirm: "Yes, it's here",

@@ -22,7 +22,7 @@ export const request: typeof source = {
   },
   draft: {
     title: "Unfinished request",
-    description: "{{service}} · we kept what you entered",
+    description: "{{service}} · your answers are saved",
     resume: "Continue request",
     discard: "Discard",
   },
@@ -49,8 +49,8 @@ export const request: typeof source = {
     locate: "Use my location",
     searchInstead: "You can also search for the address.",
     covered: "Covered area",
-    notCoveredHint:
-      "Check that the pin is in the right spot. If you are at risk, tap the emergency phone at the top.",
+    notCoveredHint: "Check that the pin is in the right spot.",
+    emergencyNumbers: "Emergency numbers",
     confirm: "Confirm pick-up",
   },
   dropoff: {

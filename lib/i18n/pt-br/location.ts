@@ -30,7 +30,25 @@ export const location = {
   locating: "Buscando sua localização…",
   search: {
     label: "Buscar endereço ou rodovia",
-    hint: "Vale rua e número, CEP, rodovia com km (BR-116 km 230), coordenadas ou um link de mapa.",
+    examplesTitle: "Como buscar",
+    examples: {
+      address: {
+        label: "Rua e número",
+        value: "Av. Paulista, 1000",
+      },
+      highway: {
+        label: "Rodovia e km",
+        value: "BR-116 km 230",
+      },
+      postcode: {
+        label: "CEP",
+        value: "01310-100",
+      },
+      coordinates: {
+        label: "Link ou coordenadas",
+        value: "-23.5614, -46.6559",
+      },
+    },
     emptyTitle: "Nenhum lugar encontrado",
     emptyMessage: "Busque pelo bairro ou pela cidade e ajuste o pino no mapa.",
   },
@@ -39,11 +57,12 @@ export const location = {
     slow: "A conexão está lenta.",
   },
   unnamedPin: "Ponto no mapa",
+  detailPlaceholder: "Opcional",
   detail: "Número, km ou referência",
   pinHint: "Para ajustar, toque no mapa ou arraste o pino.",
   approximatePin: {
     title: "Este ponto é aproximado",
-    message: "Toque no mapa ou arraste o pino até o lugar exato.",
+    message: "Toque no lugar exato ou arraste o pino.",
     question: "O pino está no lugar certo?",
     consequence: "O profissional vai até o pino, e o preço fechado depende dele.",
     confirm: "Sim, é aqui",

@@ -12,7 +12,7 @@ export const request = {
     trackRequest: "Acompanhar",
   },
   serviceHints: {
-    tow: "Leve o veículo à oficina ou para a sua casa",
+    tow: "Leve o veículo para a oficina ou para casa",
     tire: "Troca pelo estepe",
     jump: "Partida auxiliar",
     fuel: "Combustível até você",
@@ -20,7 +20,7 @@ export const request = {
   },
   draft: {
     title: "Pedido em rascunho",
-    description: "{{service}} · guardamos o que você preencheu",
+    description: "{{service}} · continue de onde parou",
     resume: "Continuar pedido",
     discard: "Descartar",
   },
@@ -47,8 +47,8 @@ export const request = {
     locate: "Usar minha localização",
     searchInstead: "Você também pode buscar o endereço.",
     covered: "Área atendida",
-    notCoveredHint:
-      "Confira se o pino está no lugar certo. Se houver risco, toque no telefone de emergência, no alto da tela.",
+    notCoveredHint: "Confira se o pino está no lugar certo.",
+    emergencyNumbers: "Telefones de emergência",
     confirm: "Confirmar local",
   },
   dropoff: {

@@ -88,7 +88,7 @@ it("opens from the Request tab", async () => {
 it("opens from a pick-up outside coverage", async () => {
   await openRequestFlow("tow", { api: { "GET /geocoding/reverse": UNCOVERED_ADDRESS } });
 
-  await pressAndSettle("Emergency");
+  await pressAndSettle("Emergency numbers");
 
   expect(screen.getByText("Wait safely")).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export const scenes: Scene[] = [
     name: "home-active-request",
     user,
     api: createRequestStubs(createHiredRequest("en_route")),
-    open: { name: "Request" },
+    prepare: (page) => tap(page, "Voltar"),
   },
   {
     name: "home-draft",

@@ -27,7 +27,7 @@ const LONGEST_STUBS = {
 };
 
 const confirmPickup: Action = (page) => tap(page, "Confirmar local");
-const tapMap: Action = (page) => page.mouse.click(120, 330);
+const tapMap: Action = (page) => page.mouse.click(150, 450);
 const sendRequest: Action = (page) => tap(page, "Enviar pedido");
 const TO_SEARCH: Action[] = [
   (page) => tap(page, SEARCH_LABEL),
