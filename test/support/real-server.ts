@@ -29,5 +29,5 @@ export async function openApp(user?: ServerUser, apiUrl = server.url) {
   const realtime = createSocketRealtimeClient(apiUrl);
   const startApp = () => mountApp(device, { apiUrl, realtime });
   await startApp();
-  return { realtime, reopen: startApp };
+  return { device, reopen: startApp };
 }
