@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useLocationAccess } from "./use-location";
-import { useSavePresenceMutation } from "./use-presence";
+import { useIsAvailable, useSavePresenceMutation } from "./use-presence";
 import { useServices } from "./use-runtime";
 
 interface AvailabilityToggle {
@@ -16,6 +16,7 @@ export function useAvailabilityToggle(): AvailabilityToggle {
   const { location } = useServices();
   const { access, requestAccess } = useLocationAccess();
   const savePresence = useSavePresenceMutation();
+  const isApplied = useIsAvailable() === savePresence.variables?.isOnline;
   const locateDevice = useMutation({
     async mutationFn() {
       const isGranted = access === "granted" || (await requestAccess()) === "granted";
@@ -35,6 +36,6 @@ export function useAvailabilityToggle(): AvailabilityToggle {
     setAvailable,
     isBusy: locateDevice.isPending || savePresence.isPending,
     hasNoFix: locateDevice.isError,
-    error: savePresence.error,
+    error: isApplied ? null : savePresence.error,
   };
 }

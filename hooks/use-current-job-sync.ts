@@ -1,13 +1,11 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect } from "react";
 import { isInProgress } from "@/lib/jobs/job-status";
 import { JOB_POLL_INTERVAL_MS } from "@/lib/jobs/polling";
-import { resetHistory } from "@/lib/navigation/navigation";
-import { currentJobQuery, useActiveJob, useCurrentJobQuery } from "./use-current-job";
+import { currentJobQuery } from "./use-current-job";
 import { JOB_HISTORY_KEY } from "./use-jobs";
 import { useIsAvailable } from "./use-presence";
 import { useRealtimeEvent } from "./use-realtime";
-import { useServices } from "./use-runtime";
 
 /** Keeps the current job and the history equal to the server's. */
 export function useCurrentJobSync(): void {
@@ -27,23 +25,4 @@ export function useCurrentJobSync(): void {
   useEffect(() => {
     if (endedJobId) void queryClient.invalidateQueries({ queryKey: [JOB_HISTORY_KEY] });
   }, [queryClient, endedJobId]);
-}
-
-/** Opens the job at app start, on a hire and on a cancellation; the last two also sound the alert. */
-export function useCurrentJobAlerts(): void {
-  const { feedback } = useServices();
-  const { data: job } = useCurrentJobQuery();
-  const [restoredJob] = useState(job);
-  const activeJobId = useActiveJob()?.id;
-  const cancelledJobId = job?.status === "cancelled" ? job.id : undefined;
-
-  const presentJob = useEffectEvent(() => {
-    const isRestored = job?.id === restoredJob?.id && job?.status === restoredJob?.status;
-    if (!isRestored && job?.cancelledBy !== "professional") feedback.playAlert();
-    resetHistory({ name: "Jobs" }, { name: "ActiveJob" });
-  });
-
-  useEffect(() => {
-    if (activeJobId ?? cancelledJobId) presentJob();
-  }, [activeJobId, cancelledJobId]);
 }

@@ -17,7 +17,9 @@ export function useDisplayedRequest(
   initialId?: string,
 ): DisplayedRequest {
   const [request, displayRequest] = useState<IncomingRequest>();
-  const displayedId = request?.requestId ?? initialId ?? requests.find(isUnanswered)?.requestId;
+  const initialRequest =
+    requests.find(({ requestId }) => requestId === initialId) ?? requests.find(isUnanswered);
+  const displayedId = (request ?? initialRequest)?.requestId;
   const index = requests.findIndex(({ requestId }) => requestId === displayedId);
   const listedRequest = requests[index];
   if (listedRequest && listedRequest !== request) displayRequest(listedRequest);

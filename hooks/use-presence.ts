@@ -31,3 +31,14 @@ export function useSavePresenceMutation(): UseMutationResult<boolean, Error, Pre
     onError: () => void queryClient.invalidateQueries(availabilityQuery),
   });
 }
+
+/** Does nothing unless the user is a professional who is online, so any role may call it. */
+export function useGoOfflineMutation(): UseMutationResult<void, Error, void> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn() {
+      const isAvailable = queryClient.getQueryData(availabilityQuery.queryKey);
+      if (isAvailable) await savePresence({ body: { isOnline: false } });
+    },
+  });
+}

@@ -49,7 +49,7 @@ export function EarningsChart({
       <View
         accessible
         role="img"
-        aria-label={paidDays.map(describeDay).join(", ")}
+        aria-label={paidDays.map(describeDay).join(", ") || t("earnings.jobCount", { count: 0 })}
         className="gap-1.5"
       >
         <DailyBars

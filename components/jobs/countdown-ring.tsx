@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { Easing, useAnimatedProps, withTiming } from "react-native-reanimated";
-import Svg, { Circle } from "react-native-svg";
+import Svg, { Circle, G } from "react-native-svg";
 import { Text } from "@/components/ui/text";
 import { SECOND_MS } from "@/constants/time";
 import { useRemainingSeconds } from "@/hooks/use-server-time";
@@ -42,14 +42,15 @@ export function CountdownRing({ request, isSmall }: CountdownRingProps): ReactEl
     >
       <Svg width={size} height={size} viewBox="0 0 72 72">
         <Circle {...RING} stroke={colors.outline} />
-        <AnimatedCircle
-          {...RING}
-          stroke={request.offer ? colors.success : colors.primary}
-          strokeDasharray={CIRCUMFERENCE}
-          strokeLinecap="round"
-          transform="rotate(-90 36 36)"
-          animatedProps={animatedProps}
-        />
+        <G transform="rotate(-90 36 36)">
+          <AnimatedCircle
+            {...RING}
+            stroke={request.offer ? colors.success : colors.primary}
+            strokeDasharray={CIRCUMFERENCE}
+            strokeLinecap="round"
+            animatedProps={animatedProps}
+          />
+        </G>
       </Svg>
       <View className="absolute inset-0 items-center justify-center">
         <Text variant={isSmall ? "smallStrong" : "title"} isCompact isTabular>

@@ -25,7 +25,7 @@ function IncomingRequestCard({ request }: { request: IncomingRequest }): ReactEl
         />
       </Pressable>
       {offer && (
-        <View className="-mb-3 -mr-3 flex-row flex-wrap items-center justify-between pt-1">
+        <View className="-mb-3 -mr-3 flex-row flex-wrap items-center justify-between pt-2">
           <OfferPill offer={offer} />
           <WithdrawOfferButton requestId={requestId} />
         </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PaymentCard } from "@/components/activity/payment-card";
+import { CompletionIllustration } from "@/components/illustrations/completion-illustration";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -57,8 +58,7 @@ export function JobOutcomeView({ job }: { job: Job }): ReactElement {
         />
       ) : (
         <EmptyState
-          picture="check-bold"
-          color="success"
+          picture={<CompletionIllustration />}
           title={title}
           message={t("jobs.outcome.completedHint")}
         />

@@ -1,10 +1,9 @@
 import { useEffect } from "react";
 import { useActiveJob } from "@/hooks/use-current-job";
-import { useCurrentJobAlerts, useCurrentJobSync } from "@/hooks/use-current-job-sync";
-import {
-  useIncomingRequestAlerts,
-  useIncomingRequestSync,
-} from "@/hooks/use-incoming-request-sync";
+import { useCurrentJobAlerts } from "@/hooks/use-current-job-alerts";
+import { useCurrentJobSync } from "@/hooks/use-current-job-sync";
+import { useIncomingRequestAlerts } from "@/hooks/use-incoming-request-alerts";
+import { useIncomingRequestSync } from "@/hooks/use-incoming-request-sync";
 import { useLocationSharing } from "@/hooks/use-location-sharing";
 import { useIsAvailable } from "@/hooks/use-presence";
 import { useServices } from "@/hooks/use-runtime";

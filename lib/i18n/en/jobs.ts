@@ -9,7 +9,7 @@ export const jobs: typeof source = {
     online: "You're online",
     offline: "You're not online",
     receiving: "Receiving nearby requests",
-    onJob: "Requests resume after this job",
+    onJob: "Busy with a job",
     unreachable: "Requests can't reach you now",
     off: "Turn on to receive requests",
     locationHint: "Without location, you get no requests.",

@@ -23,6 +23,15 @@ describe("applyStatusChange", () => {
     expect(job.status).toBe("cancelled");
   });
 
+  it("ignores a stage that the job has passed", () => {
+    const job = applyStatusChange(createJob("arrived"), {
+      requestId: REQUEST_ID,
+      status: "en_route",
+    });
+
+    expect(job.status).toBe("arrived");
+  });
+
   it("ignores a change of another job", () => {
     const job = applyStatusChange(createJob("hired", { id: "other-id" }), COMPLETION);
 

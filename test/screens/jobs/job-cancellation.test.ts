@@ -144,7 +144,9 @@ describe("a stalled job", () => {
 
     expect(await screen.findByText("You closed the job")).toBeOnTheScreen();
   });
+});
 
+describe("a problem during the job", () => {
   it("can be reported", async () => {
     await renderJob(createJob("arrived"));
     await press("Details and options");

@@ -150,6 +150,19 @@ describe("going offline", () => {
     expect(getToggle()).not.toBeChecked();
   });
 
+  it("is part of signing out", async () => {
+    const { api } = await renderProfessional({
+      api: { ...createOnlineStubs(), "DELETE /auth/session": null },
+      open: { name: "Account" },
+    });
+    await press("Sign out");
+
+    await press("Yes, sign out");
+    await settle();
+
+    expect(api.listCalls("PUT /me/presence")).toMatchObject([{ body: { isOnline: false } }]);
+  });
+
   it("lets the screen turn off", async () => {
     const { device } = await renderProfessional({ api: createOnlineStubs() });
 

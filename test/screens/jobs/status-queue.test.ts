@@ -4,7 +4,7 @@ import { STATUS_RETRY_DELAY_MS } from "@/hooks/use-status-queue-sync";
 import type { ErrorCode } from "@/lib/api/generated";
 import { createCancelledJob, createJob, createJobStubs } from "@/test/fixtures/jobs";
 import { PROFESSIONAL } from "@/test/fixtures/users";
-import { pasteText, press } from "@/test/support/actions";
+import { press } from "@/test/support/actions";
 import { advanceTime, pressAndroidBack, settle } from "@/test/support/render-app";
 import { completeJob, pressAfterTapLock, renderJob } from "@/test/support/render-job";
 import { signIn } from "@/test/support/sign-in";

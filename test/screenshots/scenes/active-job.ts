@@ -11,6 +11,7 @@ import { createTimestamp } from "@/test/fixtures/time";
 import { PROFESSIONAL } from "@/test/fixtures/users";
 import { createErrorReply, NO_RESPONSE } from "@/test/support/fake-api";
 import { goOffline, type Scene, tap } from "../scene";
+import { waitForButton } from "../wait-for-button";
 
 function createSetup(status: RequestStatus, overrides?: Partial<Job>) {
   const position = ["hired", "en_route"].includes(status) ? TRUCK_POSITION : PICKUP_POSITION;
@@ -18,6 +19,7 @@ function createSetup(status: RequestStatus, overrides?: Partial<Job>) {
     user: PROFESSIONAL,
     api: createJobStubs(createJob(status, overrides)),
     device: { position },
+    prepare: (page: Page) => waitForButton(page, /^(Estou a caminho|Cheguei|Iniciar|Concluir)/),
   };
 }
 
@@ -32,6 +34,14 @@ async function completeJob(page: Page) {
 }
 
 const withoutJob = { user: PROFESSIONAL, open: { name: "ActiveJob" } } as const;
+
+function createOutcomeSetup(job: Job) {
+  return {
+    ...withoutJob,
+    api: { "GET /me/active-job": { job } },
+    prepare: (page: Page) => waitForButton(page, "Voltar aos serviços"),
+  };
+}
 
 export const scenes: Scene[] = [
   { name: "active-job-hired", ...createSetup("hired") },
@@ -98,13 +108,11 @@ export const scenes: Scene[] = [
   {
     name: "active-job-completed",
     isMainFlow: true,
-    ...withoutJob,
-    api: { "GET /me/active-job": { job: createJob("completed") } },
+    ...createOutcomeSetup(createJob("completed")),
   },
   {
     name: "active-job-cancelled",
-    ...withoutJob,
-    api: { "GET /me/active-job": { job: createCancelledJob("driver") } },
+    ...createOutcomeSetup(createCancelledJob("driver")),
   },
   { name: "active-job-loading", ...withoutJob, api: { "GET /me/active-job": NO_RESPONSE } },
   {
