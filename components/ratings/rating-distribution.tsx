@@ -40,7 +40,7 @@ export function RatingDistribution({
             </Text>
             <View className="h-2 flex-1 overflow-hidden rounded-full bg-surfaceVariant">
               <View
-                className="h-2 rounded-full bg-warning"
+                className="h-2 rounded-full bg-star"
                 style={{ width: `${(100 * count) / page.ratingCount}%` }}
               />
             </View>

@@ -33,7 +33,7 @@ export function StarInput({ value, onChange, errorCode }: StarInputProps): React
           >
             <Icon
               name={stars <= value ? "star" : "star-outline"}
-              color={stars <= value ? "warning" : "onSurfaceVariant"}
+              color={stars <= value ? "star" : "onSurfaceVariant"}
               size={46}
             />
           </Pressable>

@@ -6,7 +6,7 @@ export const tracking: typeof source = {
   arrived: "At your vehicle",
   positionAge: "Position updated {{age}}",
   noPosition: "Waiting for the position",
-  checkPlate: "Check the plate before handing over your key.",
+  checkPlate: "Check the plate before the job starts.",
   recenter: "Recentre the map",
   copyPix: "Copy Pix code",
   pixCopied: "Code copied. When the job is done, paste it under Pix in your bank's app.",

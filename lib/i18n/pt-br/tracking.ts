@@ -4,7 +4,7 @@ export const tracking = {
   arrived: "Chegou ao local",
   positionAge: "Localizado {{age}}",
   noPosition: "Aguardando a posição",
-  checkPlate: "Confira a placa antes de entregar a chave.",
+  checkPlate: "Confira a placa antes de o serviço começar.",
   recenter: "Centralizar o mapa",
   copyPix: "Copiar código Pix",
   pixCopied: "Código copiado. No fim do serviço, cole em Pix Copia e Cola no app do seu banco.",

@@ -60,6 +60,23 @@ function createUnavailableOfferStubs(): ApiStubs {
   };
 }
 
+/** The cheapest offer arrives by socket after the list is on screen. */
+function createNewOfferSetup() {
+  const openOffers = [FASTEST_OFFER];
+  return {
+    ...createSetup([], { "GET /requests/{id}/offers": () => createOfferList(openOffers) }),
+    async prepare(page: Page) {
+      await waitForOffers(page);
+      openOffers.push(CHEAPEST_OFFER);
+      await page.evaluate(
+        (offer) => window.preview.fakeRealtime.emit("offer:new", offer),
+        CHEAPEST_OFFER,
+      );
+      await page.getByLabel("Contratar Guincho Bandeirante").click({ trial: true });
+    },
+  };
+}
+
 function openOffer(page: Page) {
   return tap(page, /^Guincho Bandeirante/);
 }
@@ -71,6 +88,7 @@ async function hireOffer(page: Page) {
 
 export const scenes: Scene[] = [
   { name: "offers", isMainFlow: true, ...createSetup(OFFERS) },
+  { name: "offers-new", ...createNewOfferSetup() },
   { name: "offers-searching", isMainFlow: true, ...createSetup([]) },
   {
     name: "offers-notifications-denied",
