@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { getErrorBody } from "@/lib/api/errors";
 import type { ApplicationInput, ProfessionalProfile } from "@/lib/api/generated";
 import {
@@ -17,6 +18,7 @@ import {
 import { type DraftForm, useDraftForm } from "./use-draft-form";
 import { useCurrentUser } from "./use-session";
 import { useStoredState } from "./use-stored-value";
+import { useToast } from "./use-toast";
 
 export type ApplicationForm = DraftForm<ApplicationValues, ApplicationInput>;
 
@@ -53,6 +55,8 @@ function useRevalidation(
 
 /** A first application goes through the steps in order; a saved one is edited from its summary. */
 export function useApplicationForm(profile: ProfessionalProfile | null): SteppedApplicationForm {
+  const { t } = useTranslation();
+  const showToast = useToast();
   const user = useCurrentUser();
   const [storedStep, setStoredStep] = useStoredState<ApplicationStep>("application-step");
   const step = storedStep ?? (profile ? "summary" : "business");
@@ -80,6 +84,8 @@ export function useApplicationForm(profile: ProfessionalProfile | null): Stepped
     async openNextStep() {
       const isValid = await form.trigger(FIELDS_BY_STEP[step], { shouldFocus: true });
       if (isValid) setStoredStep(getAdjacentStep(1));
+      // The invalid field may be below the visible part of the screen.
+      else showToast(t("application.incompleteStep"));
     },
     openFirstInvalidStep,
     showServerErrors(error) {

@@ -68,6 +68,8 @@ export function useCityCoverageMutation(
         { queryKey: CITIES_KEY },
         (data) => data && replaceCity(data, city),
       );
+      // A page that is loading now would restore the earlier pages as they were.
+      void queryClient.invalidateQueries({ queryKey: CITIES_KEY, fetchStatus: "fetching" });
       void queryClient.invalidateQueries({ queryKey: STATES_KEY });
     },
   });

@@ -8,7 +8,6 @@ import { useIsOnline } from "./use-is-online";
 import { useServices } from "./use-runtime";
 import { useSession } from "./use-session";
 
-/** Prefers the file on the device to a download. */
 export function usePhotoSource({ uri, documentId }: Partial<Photo>): ImageSource {
   const { apiUrl } = useServices();
   const token = useSession((state) => state.session?.token);

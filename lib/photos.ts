@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 const photoSchema = z.object({
-  /** The file on this device; null for a photo that only the server has. */
+  /** The file on this device; null once it is uploaded. */
   uri: z.string().nullable(),
   /** Null until the upload succeeds. */
   documentId: z.string().nullable(),

@@ -6,9 +6,10 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { usePhotoUpload } from "@/hooks/use-documents";
+import { useServices } from "@/hooks/use-runtime";
 import type { DocumentKind } from "@/lib/api/generated";
 import { translateError } from "@/lib/i18n/error-messages";
-import type { Photo } from "@/lib/photos";
+import { createUploadedPhoto, type Photo } from "@/lib/photos";
 import { PhotoRow } from "./photo-row";
 import { PhotoSourceSheet } from "./photo-source-sheet";
 
@@ -65,12 +66,16 @@ export function PhotoField({
   errorCode,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { imagePicker } = useServices();
   const [pickIndex, setPickIndex] = useState<number | null>(null);
   const uploadIndex = photos.findIndex(({ documentId }) => documentId === null);
   const uploadUri = photos[uploadIndex]?.uri ?? null;
 
-  function setPhoto(index: number, photo: Photo): void {
-    onChange([...photos.slice(0, index), photo, ...photos.slice(index + 1)]);
+  /** Also deletes the file of the photo at `index`, so that no private document stays on the disk. */
+  function splicePhoto(index: number, ...replacements: Photo[]): void {
+    const previousUri = photos[index]?.uri;
+    onChange([...photos.slice(0, index), ...replacements, ...photos.slice(index + 1)]);
+    if (previousUri) imagePicker.deleteImage(previousUri);
   }
 
   function openSourceSheet(index: number): void {
@@ -81,7 +86,7 @@ export function PhotoField({
   const upload = usePhotoUpload({
     kind,
     uri: uploadUri,
-    onUploaded: (documentId) => setPhoto(uploadIndex, { uri: uploadUri, documentId }),
+    onUploaded: (documentId) => splicePhoto(uploadIndex, createUploadedPhoto(documentId)),
   });
 
   return (
@@ -89,11 +94,11 @@ export function PhotoField({
       <Text variant="smallStrong">{label}</Text>
       {photos.map((photo, index) => (
         <PhotoRow
-          key={`${index}-${photo.uri}`}
+          key={index}
           photo={{ ...photo, label: maxCount > 1 ? `${label} ${index + 1}` : label }}
           upload={index === uploadIndex ? upload : undefined}
           onReplace={() => openSourceSheet(index)}
-          onRemove={() => onChange(photos.filter((otherPhoto) => otherPhoto !== photo))}
+          onRemove={() => splicePhoto(index)}
         />
       ))}
       {upload.error && (
@@ -117,7 +122,7 @@ export function PhotoField({
           title={label}
           onClose={() => setPickIndex(null)}
           onPick={(uri) => {
-            setPhoto(pickIndex, { uri, documentId: null });
+            splicePhoto(pickIndex, { uri, documentId: null });
             setPickIndex(null);
           }}
         />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { ProgressBar } from "@/components/progress-bar";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -54,12 +55,7 @@ function UploadStatus({ photo, upload }: Pick<PhotoRowProps, "photo" | "upload">
       <Text variant="small" color="onSurfaceVariant" isTabular>
         {t("photos.uploading", { percent })}
       </Text>
-      <View className="h-1.5 overflow-hidden rounded-full bg-surfaceVariant">
-        <View
-          className="h-full min-w-1.5 rounded-full bg-primary"
-          style={{ width: `${percent}%` }}
-        />
-      </View>
+      <ProgressBar fraction={upload.progress} color="primary" />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
 import { Notice } from "@/components/ui/notice";
@@ -35,12 +35,19 @@ export function PhotoSourceSheet({ title, onPick, onClose }: PhotoSourceSheetPro
   const { t } = useTranslation();
   const { imagePicker } = useServices();
   const [failure, setFailure] = useState<PickFailure | null>(null);
+  const [pickedUri, setPickedUri] = useState<string | null>(null);
+
+  // An upload can finish while the camera is open, which outdates the `onPick` of the tap.
+  const handlePick = useEffectEvent(onPick);
+  useEffect(() => {
+    if (pickedUri) handlePick(pickedUri);
+  }, [pickedUri]);
 
   async function pickImage(source: ImageSource): Promise<void> {
     setFailure(null);
     try {
       const result = await imagePicker.pickImage(source);
-      if (result.status === "picked") onPick(result.uri);
+      if (result.status === "picked") setPickedUri(result.uri);
       else if (result.status !== "cancelled") setFailure(result.status);
     } catch {
       setFailure("failed");

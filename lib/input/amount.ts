@@ -21,7 +21,7 @@ function normalizeAmount(text: string): string {
 export const amountCentsSchema = z
   .string()
   .overwrite(normalizeAmount)
-  .min(1, "required")
+  .min(1, { error: "required", abort: true })
   .refine((amount) => !MINUS_PREFIX.test(amount), "negative_amount")
   .regex(/^(\d+\.?\d*|\.\d+)$/, "invalid_amount")
   .refine((amount) => !/\.\d{3}/.test(amount), "too_many_decimals")

@@ -5,11 +5,14 @@ import { ProfileLoader } from "@/components/profile/profile-loader";
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
 import { Notice } from "@/components/ui/notice";
+import { StaleDataNotice } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
+import { useProfessionalProfileQuery } from "@/hooks/use-professional-profile";
 import { goBack } from "@/lib/navigation/navigation";
 
 export function PricingScreen(): ReactElement {
   const { t } = useTranslation();
+  const query = useProfessionalProfileQuery();
   const title = t("pricing.title");
   return (
     <ProfileLoader title={title}>
@@ -21,6 +24,7 @@ export function PricingScreen(): ReactElement {
               profile.prices.length > 0 && <Button label={t("pricing.done")} onPress={goBack} />
             }
           >
+            <StaleDataNotice query={query} />
             {profile.services.map((service) => (
               <ServicePriceCard
                 key={service}

@@ -32,7 +32,7 @@ export const application: typeof source = {
     business: {
       label: "Details",
       title: "Who provides the service?",
-      message: "The name appears on your offers. Only our reviewers see the number.",
+      message: "The name appears on your offers. Only our reviewers see the CPF or CNPJ.",
     },
     truck: {
       label: "Truck",
@@ -55,6 +55,7 @@ export const application: typeof source = {
       message: "The details must match the documents.",
     },
   },
+  incompleteStep: "Check the items in red to continue.",
   name: "Name",
   legalName: "Company or person name",
   taxId: "CPF or CNPJ",

@@ -52,6 +52,7 @@ export const application = {
       message: "Os dados precisam bater com os documentos.",
     },
   },
+  incompleteStep: "Confira os itens em vermelho para continuar.",
   name: "Nome",
   legalName: "Nome ou razão social",
   taxId: "CPF ou CNPJ",

@@ -17,7 +17,12 @@ import { advanceTime, renderApp, settle } from "@/test/support/render-app";
 
 const UPLOAD_ROUTE = "POST /documents";
 const SUBMIT_ROUTE = "PUT /me/professional/application";
+const SLOW_UPLOAD_MS = 5 * SECOND_MS;
 const SAVED_PHOTO_COUNT = 3;
+
+function uploadSlowly() {
+  return new Promise((resolve) => setTimeout(resolve, SLOW_UPLOAD_MS, { id: "late-id" }));
+}
 
 async function openPhotosStep({
   upload = createUploadStub(),
@@ -72,12 +77,10 @@ describe("editing", () => {
   });
 
   it("does not bring back a photo that was removed during its upload", async () => {
-    const upload = () =>
-      new Promise((resolve) => setTimeout(resolve, 5 * SECOND_MS, { id: "late-id" }));
-    const { api } = await addTruckPhoto({ upload });
+    const { api } = await addTruckPhoto({ upload: uploadSlowly });
 
     await press("Remove: Truck photos 2");
-    await advanceTime(5 * SECOND_MS);
+    await advanceTime(SLOW_UPLOAD_MS);
 
     expect(await resubmitApplication(api)).toMatchObject({ truckPhotoIds: ["truck-photo-1"] });
   });
@@ -106,6 +109,20 @@ describe("uploading", () => {
     await press("Continue");
 
     expect(await screen.findByText("Wait for the photo to finish uploading.")).toBeOnTheScreen();
+  });
+
+  it("keeps an upload that finishes while the camera is open", async () => {
+    const { device } = await addTruckPhoto({ upload: uploadSlowly });
+    const slowPick = new Promise((resolve) =>
+      setTimeout(resolve, SLOW_UPLOAD_MS + SECOND_MS, PICKED_IMAGE),
+    );
+    device.state.setState({ imagePickResult: Object.assign(slowPick, PICKED_IMAGE) });
+
+    await takePhoto("Truck photos");
+    await advanceTime(SLOW_UPLOAD_MS);
+    await advanceTime(SECOND_MS);
+
+    expect(screen.getAllByText("Uploaded")).toHaveLength(SAVED_PHOTO_COUNT + 1);
   });
 
   it("names the cause of a refusal", async () => {
@@ -143,6 +160,28 @@ describe("uploading", () => {
     await settle();
 
     expect(screen.getAllByText("Uploaded")).toHaveLength(SAVED_PHOTO_COUNT + 1);
+  });
+});
+
+describe("the file on the device", () => {
+  it("is deleted once it is uploaded", async () => {
+    const { device } = await addTruckPhoto();
+
+    expect(device.deletedImageUris).toEqual([PICKED_IMAGE.uri]);
+  });
+
+  it("is kept after a failed upload", async () => {
+    const { device } = await addTruckPhoto({ upload: NETWORK_ERROR });
+
+    expect(device.deletedImageUris).toEqual([]);
+  });
+
+  it("is deleted when its photo is removed", async () => {
+    const { device } = await addTruckPhoto({ upload: NETWORK_ERROR });
+
+    await press("Remove: Truck photos 2");
+
+    expect(device.deletedImageUris).toEqual([PICKED_IMAGE.uri]);
   });
 });
 

@@ -12,10 +12,13 @@ const api = {
     { ibgeCode: "1303908", city: "São Paulo de Olivença", state: "AM", isActive: false },
     { ibgeCode: "2412609", city: "São Paulo do Potengi", state: "RN", isActive: false },
   ]),
-  "POST /documents": createUploadStub(),
 };
 const saved = { user: PROFESSIONAL, open: { name: "Application" } } as const;
 const first = { ...saved, api, device: { imagePickResult: PICKED_IMAGE } };
+
+function createUploadingStubs() {
+  return { ...api, "POST /documents": createUploadStub(["licence-id", "vehicle-document-id"]) };
+}
 
 async function searchCity(page: Page) {
   await tap(page, "Escolher cidade");
@@ -80,6 +83,7 @@ export const scenes: Scene[] = [
   {
     name: "application-photos-invalid",
     ...first,
+    api: createUploadingStubs(),
     async prepare(page) {
       await openPhotosStep(page);
       await takePhoto(page, "CNH");
@@ -105,11 +109,18 @@ export const scenes: Scene[] = [
     device: { imagePickResult: { status } },
     prepare: addTruckPhoto,
   })),
-  { name: "application-services", isMainFlow: true, ...first, prepare: openServicesStep },
+  {
+    name: "application-services",
+    isMainFlow: true,
+    ...first,
+    api: createUploadingStubs(),
+    prepare: openServicesStep,
+  },
   {
     name: "application-summary",
     isMainFlow: true,
     ...first,
+    api: createUploadingStubs(),
     async prepare(page) {
       await openServicesStep(page);
       await tap(page, "Continuar");
