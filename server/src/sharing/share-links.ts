@@ -14,8 +14,7 @@ function deriveToken({ config }: AppContext, linkId: string): string {
 }
 
 function buildShareUrl(context: AppContext, linkId: string): string {
-  const baseUrl = context.config.PUBLIC_URL.replace(/\/$/, "");
-  return `${baseUrl}/share/${deriveToken(context, linkId)}`;
+  return `${context.config.PUBLIC_URL}/share/${deriveToken(context, linkId)}`;
 }
 
 /** Returns the same URL until the link is revoked. */

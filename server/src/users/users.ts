@@ -1,14 +1,22 @@
-import { and, eq, isNull } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { getSingleRow } from "../core/database/client";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
 import { ApiError, NotFoundError, ValidationError } from "../core/errors";
 import type { Locale } from "../core/validation/common-schemas";
 import type { ProfileInput } from "./schemas";
 import { type UserRow, users } from "./tables";
 
+const selectUser = definePreparedQuery("select_user", (database) =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId"))),
+);
+
 export async function getUser({ database }: AppContext, userId: string): Promise<UserRow> {
-  return getSingleRow(await database.select().from(users).where(eq(users.id, userId)));
+  return getSingleRow(await selectUser(database, { userId }));
 }
 
 /**

@@ -1,6 +1,7 @@
-import { and, asc, eq, type SQL } from "drizzle-orm";
+import { and, asc, eq, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { getSingleRow } from "../core/database/client";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { runInTransaction } from "../core/database/transaction";
 import { ApiError, NotFoundError, ValidationError } from "../core/errors";
 import { lockUser } from "../users/users";
@@ -18,12 +19,16 @@ function assertModelYear({ clock }: AppContext, year: number): void {
   if (year > clock.now().getUTCFullYear() + 1) throw new ValidationError({ year: "invalid_year" });
 }
 
-export function listVehicles({ database }: AppContext, ownerId: string): Promise<VehicleRow[]> {
-  return database
+const selectVehicles = definePreparedQuery("select_vehicles", (database) =>
+  database
     .select()
     .from(vehicles)
-    .where(eq(vehicles.ownerId, ownerId))
-    .orderBy(asc(vehicles.createdAt), asc(vehicles.id));
+    .where(eq(vehicles.ownerId, sql.placeholder("ownerId")))
+    .orderBy(asc(vehicles.createdAt), asc(vehicles.id)),
+);
+
+export function listVehicles({ database }: AppContext, ownerId: string): Promise<VehicleRow[]> {
+  return selectVehicles(database, { ownerId });
 }
 
 export async function getVehicle(

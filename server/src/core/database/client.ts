@@ -4,12 +4,14 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 const CASING = "snake_case";
+// Detects a database host that disappeared without closing its connections.
+const KEEP_ALIVE_OPTIONS = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 /** The connection pool or one transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 export function createPool(options: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool(options);
+  const pool = new pg.Pool({ ...KEEP_ALIVE_OPTIONS, ...options });
   // An "error" event without a listener terminates the process. The pool repeats an idle client's.
   pool.on("connect", (client) =>
     client.on("error", (error) => logger.warn({ error }, "Database connection lost")),

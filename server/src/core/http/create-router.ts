@@ -1,5 +1,5 @@
 import { type Request, type RequestHandler, Router } from "express";
-import { type Authenticator, createAuthenticator } from "../../auth/authenticator";
+import { authenticateToken } from "../../auth/authenticate-token";
 import type { AppContext } from "../../context";
 import { type Actor, assertAccess } from "../access";
 import { getClientNetwork } from "../rate-limits/client-network";
@@ -9,30 +9,26 @@ import type { Route } from "./define-route";
 
 /** Applies the rate limits and the route's access rule, before any of the body is read. */
 async function authorizeRequest(
-  { config, rateLimiter }: AppContext,
-  authenticate: Authenticator,
+  context: AppContext,
   route: Route,
   request: Request,
 ): Promise<Actor | undefined> {
+  const { config, rateLimiter } = context;
   await rateLimiter.consume("requestsPerIp", getClientNetwork(request, config.TRUSTED_PROXY_COUNT));
   if (route.access === "public") return undefined;
 
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  const actor = token ? await authenticate(token) : undefined;
+  const actor = token ? await authenticateToken(context, token) : undefined;
   assertAccess(actor, route.access);
 
   await rateLimiter.consume("requestsPerUser", actor.userId);
   return actor;
 }
 
-function createRouteHandler(
-  serverContext: AppContext,
-  authenticate: Authenticator,
-  route: Route,
-): RequestHandler {
+function createRouteHandler(serverContext: AppContext, route: Route): RequestHandler {
   return async (httpRequest, httpResponse) => {
     const context = { ...serverContext, logger: httpResponse.locals.logger };
-    const actor = await authorizeRequest(context, authenticate, route, httpRequest);
+    const actor = await authorizeRequest(context, route, httpRequest);
     if (route.body) await parseBody(httpRequest, httpResponse, route.bodyParser);
 
     const result = await route.handle({
@@ -58,12 +54,11 @@ function createRouteHandler(
 }
 
 export function createRouter(context: AppContext, routes: Route[]): Router {
-  const authenticate = createAuthenticator(context);
   const router = Router();
   for (const route of routes) {
     router[route.method](
       route.path.replace(/\{(\w+)\}/g, ":$1"),
-      createRouteHandler(context, authenticate, route),
+      createRouteHandler(context, route),
     );
   }
   return router;

@@ -29,7 +29,7 @@ export async function attachPostgresAdapter(
   logger: Logger,
 ): Promise<pg.Pool> {
   // One connection listens and one publishes, which keeps this instance's messages in order.
-  const pool = createPool({ connectionString: databaseUrl, max: 2, keepAlive: true }, logger);
+  const pool = createPool({ connectionString: databaseUrl, max: 2 }, logger);
   releaseLostClients(pool);
 
   // The adapter takes the pool's only idle client, which emits "drain" when LISTEN has completed.

@@ -1,5 +1,5 @@
 import type { DefaultEventsMap, Server, Socket } from "socket.io";
-import { type Authenticator, createAuthenticator } from "../../auth/authenticator";
+import { authenticateToken } from "../../auth/authenticate-token";
 import type { AppContext } from "../../context";
 import { type Actor, assertAccess } from "../access";
 import { convertToApiError } from "../convert-to-api-error";
@@ -18,16 +18,13 @@ export type SocketServer = Server<
   { actor: Actor }
 >;
 
-async function authorizeConnection(
-  { config, rateLimiter }: AppContext,
-  authenticate: Authenticator,
-  socket: Socket,
-): Promise<Actor> {
+async function authorizeConnection(context: AppContext, socket: Socket): Promise<Actor> {
+  const { config, rateLimiter } = context;
   const clientNetwork = getClientNetwork(socket.request, config.TRUSTED_PROXY_COUNT);
   await rateLimiter.consume("requestsPerIp", clientNetwork);
 
   const token: unknown = socket.handshake.auth.token;
-  const actor = typeof token === "string" ? await authenticate(token) : undefined;
+  const actor = typeof token === "string" ? await authenticateToken(context, token) : undefined;
   assertAccess(actor, { roles: "any", allowsSuspended: true });
   await rateLimiter.consume("requestsPerUser", actor.userId);
   return actor;
@@ -55,9 +52,8 @@ export function acceptSocketConnections(
   context: AppContext,
   handlers: SocketHandler[],
 ): void {
-  const authenticate = createAuthenticator(context);
   socketServer.use((socket, next) => {
-    authorizeConnection(context, authenticate, socket).then(
+    authorizeConnection(context, socket).then(
       (actor) => {
         socket.data.actor = actor;
         next();
