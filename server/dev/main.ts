@@ -35,6 +35,12 @@ function loadDevelopmentConfig(): Config {
   };
 }
 
+function printInstructions(config: Config): void {
+  console.log(`Pisca server: ${config.PUBLIC_URL}`);
+  console.log("Test logins (the code is printed here):");
+  for (const [role, phone] of Object.entries(TEST_PHONES)) console.log(`  ${phone}  ${role}`);
+}
+
 async function startDevelopmentServer(): Promise<void> {
   const config = loadDevelopmentConfig();
   const logger = createLogger(config.LOG_LEVEL, pretty({ ignore: "pid,hostname" }));
@@ -42,6 +48,7 @@ async function startDevelopmentServer(): Promise<void> {
   const pool = createPool({ connectionString: config.DATABASE_URL }, logger);
   await prepareDatabase(pool);
 
+  // The seed and the simulator need the running server, so it listens before it is ready.
   let isReady = false;
   const services = {
     clock: systemClock,
@@ -78,10 +85,7 @@ async function startDevelopmentServer(): Promise<void> {
     });
   }
   isReady = true;
-
-  console.log(`Pisca server: ${config.PUBLIC_URL}`);
-  console.log("Test logins (the code is printed here):");
-  for (const [role, phone] of Object.entries(TEST_PHONES)) console.log(`  ${phone}  ${role}`);
+  printInstructions(config);
 }
 
 await startDevelopmentServer().catch(exitWithError);

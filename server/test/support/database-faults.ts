@@ -1,6 +1,8 @@
 import pg from "pg";
-import { expect } from "vitest";
+import { vi } from "vitest";
 import { getDatabaseName, runAdministrativeQuery } from "../../dev/database-administration";
+
+const TERMINATION_TIMEOUT_MS = 15_000;
 
 function setConnectionsAllowed(databaseUrl: string, isAllowed: boolean) {
   const databaseName = pg.escapeIdentifier(getDatabaseName(databaseUrl));
@@ -18,13 +20,14 @@ export async function dropConnections(databaseUrl: string) {
     [getDatabaseName(databaseUrl)],
   );
   const processIds = rows.map((row) => row.pid);
-  await expect
-    .poll(() =>
-      runAdministrativeQuery(databaseUrl, "select from pg_stat_activity where pid = any($1)", [
-        processIds,
-      ]),
-    )
-    .toMatchObject({ rowCount: 0 });
+  await vi.waitUntil(async () => {
+    const { rowCount } = await runAdministrativeQuery(
+      databaseUrl,
+      "select from pg_stat_activity where pid = any($1)",
+      [processIds],
+    );
+    return rowCount === 0;
+  }, TERMINATION_TIMEOUT_MS);
 }
 
 /** Runs `operation` while this one database has no connections and accepts none. */
