@@ -4,7 +4,7 @@ import { getStateName } from "../geodata/states";
 import type { Area } from "./describe-area";
 import type { AddressText } from "./schemas";
 
-/** "Avenida Paulista, 1000" in Bela Vista → "Avenida Paulista, 1000, Bela Vista, São Paulo - SP". */
+/** Gives a label such as "Avenida Paulista, 1000, Bela Vista, São Paulo - SP". */
 export function formatAddress(title: string, area: Area | undefined): AddressText {
   if (!area) return { label: title, title, subtitle: null };
 

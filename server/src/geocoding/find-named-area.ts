@@ -9,7 +9,7 @@ import { CONNECTIVES, findStreetType } from "./search-terms";
 
 const MAX_AREA_WORD_COUNT = 8;
 
-/** Returns the endings of `text`, longest first. In "Rua Barão de Campinas", "Campinas" is not one. */
+/** Returns the endings of `text`, longest first, but not the one in "Rua Barão de Campinas". */
 function listEndings(text: string, minStartIndex: number): string[] {
   const words = normalizeName(text).split(" ");
   return words

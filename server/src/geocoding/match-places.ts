@@ -85,15 +85,11 @@ export async function matchPlaces(
   text: string,
   filter: CandidateFilter,
 ): Promise<Candidate[]> {
-  const terms = buildQueryTerms(text);
-  const matches = rankCandidates(await findCandidates(context, terms, filter), text, terms, filter);
-  if (matches.length > 0 || terms.length === 0) return matches;
+  const matchTerms = async (terms: QueryTerm[]): Promise<Candidate[]> =>
+    rankCandidates(await findCandidates(context, terms, filter), text, terms, filter);
 
-  const correctedTerms = await addCorrections(context, terms);
-  return rankCandidates(
-    await findCandidates(context, correctedTerms, filter),
-    text,
-    correctedTerms,
-    filter,
-  );
+  const typedTerms = buildQueryTerms(text);
+  const matches = await matchTerms(typedTerms);
+  if (matches.length > 0 || typedTerms.length === 0) return matches;
+  return matchTerms(await addCorrections(context, typedTerms));
 }

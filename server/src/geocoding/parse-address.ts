@@ -14,7 +14,7 @@ const HOUSE_NUMBER_PATTERN = new RegExp(
   "i",
 );
 
-/** For "Av. Paulista, 1000 - Bela Vista": name "Av. Paulista", house number 1000, area "Bela Vista". */
+/** "Av. Paulista, 1000 - Bela Vista" is a name, a house number and an area. */
 export interface ParsedAddress {
   name: string;
   /** What follows the number or the first separator. It may also be a landmark or a flat number. */

@@ -1,12 +1,13 @@
 import type { AppContext } from "../context";
-import { calculateStraightLineKm, type Coordinates } from "../core/coordinates";
+import type { Coordinates } from "../core/coordinates";
 import { buildPlace, resolvePlace } from "./build-place";
 import type { Candidate } from "./find-candidates";
 import { findNamedArea } from "./find-named-area";
 import { matchPlaces } from "./match-places";
-import { locateHouses, locateKm } from "./numbered-locations";
+import { locateHouses } from "./numbered-locations";
 import type { ParsedAddress } from "./parse-address";
 import type { Place } from "./schemas";
+import { searchKmMarkers } from "./search-km-markers";
 import { searchPostcode } from "./search-postcode";
 import { findStreetType } from "./search-terms";
 
@@ -20,23 +21,6 @@ export interface Search extends ParsedAddress {
 export function isStreetAddress({ name, houseNumber, km, highwayReference }: Search): boolean {
   return [houseNumber, km, highwayReference, findStreetType(name)].some(
     (part) => part !== undefined,
-  );
-}
-
-async function searchKmMarkers(context: AppContext, search: Search): Promise<Place[]> {
-  const { highwayReference, km, position } = search;
-  if (!highwayReference || km === undefined) return [];
-
-  const locations = await locateKm(context, highwayReference, km);
-  if (position) {
-    locations.sort(
-      (first, second) =>
-        calculateStraightLineKm(position, first) - calculateStraightLineKm(position, second),
-    );
-  }
-  const title = `${highwayReference}, km ${km}`;
-  return Promise.all(
-    locations.map((location) => resolvePlace(context, "km_marker", title, location)),
   );
 }
 
@@ -63,13 +47,8 @@ async function searchByName(
   if (matches.length === 0) return [];
 
   const candidates = matches.slice(0, MAX_RESULT_COUNT);
-  const houses = houseNumber
-    ? await locateHouses(
-        context,
-        candidates.map(({ id }) => id),
-        houseNumber,
-      )
-    : undefined;
+  const ids = candidates.map(({ id }) => id);
+  const houses = houseNumber ? await locateHouses(context, ids, houseNumber) : undefined;
 
   return Promise.all(
     candidates.map((candidate) => {
@@ -80,7 +59,7 @@ async function searchByName(
   );
 }
 
-/** The address is in a known city but does not match as a whole: its district or street is unknown. */
+/** For an address in a known city whose district or street is unknown. */
 async function searchInArea(
   context: AppContext,
   search: Search,
@@ -98,7 +77,7 @@ async function searchInArea(
 
 /** Returns the results of the most precise reading of `search` that has any. */
 export async function searchAddress(context: AppContext, search: Search): Promise<Place[]> {
-  const markers = await searchKmMarkers(context, search);
+  const markers = await searchKmMarkers(context, search, search.position);
   if (markers.length > 0) return markers;
 
   const matches = await searchByName(context, search, search.area);

@@ -5,6 +5,7 @@ import { isLink, parseCoordinates } from "./parse-coordinates";
 import { reverseGeocode } from "./reverse-geocode";
 import type { Place, PlaceSearchQuery } from "./schemas";
 import { isStreetAddress, type Search, searchAddress } from "./search-address";
+import { getNameKey } from "./search-terms";
 
 const MAX_ADDRESS_LENGTH = 150;
 
@@ -12,6 +13,10 @@ const MAX_ADDRESS_LENGTH = 150;
 async function findLocalFallback(context: AppContext, search: Search): Promise<Place | undefined> {
   if (!search.position || !isStreetAddress(search)) return undefined;
   return resolvePlace(context, "fallback", search.typedText, search.position);
+}
+
+function isSameAddress(first: Place, second: Place): boolean {
+  return first.ibgeCode === second.ibgeCode && getNameKey(first.title) === getNameKey(second.title);
 }
 
 export async function searchPlaces(
@@ -31,8 +36,8 @@ export async function searchPlaces(
   const results = await searchAddress(context, search);
   if (results.length > 0 && search.area) return results;
 
-  // A street that is known only in other cities may still be an unmapped one in the user's.
+  // Despite similar names, and the same name in other cities, the street may be an unmapped one here.
   const fallback = await findLocalFallback(context, search);
-  if (!fallback || results.some(({ ibgeCode }) => ibgeCode === fallback.ibgeCode)) return results;
+  if (!fallback || results.some((result) => isSameAddress(result, fallback))) return results;
   return [...results, fallback];
 }

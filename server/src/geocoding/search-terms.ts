@@ -80,3 +80,8 @@ export function findStreetType(text: string): string | undefined {
   const [firstWord = "", secondWord] = normalizeName(text).split(" ");
   return secondWord && STREET_TYPE_BY_SPELLING.get(firstWord);
 }
+
+/** Equal for the spellings of one name, such as "Av. Paulista" and "Avenida Paulista". */
+export function getNameKey(name: string): string {
+  return [findStreetType(name), ...extractExpandedTerms(name)].join(" ");
+}

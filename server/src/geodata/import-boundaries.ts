@@ -86,7 +86,7 @@ export async function importBoundaries(
   }
   await assertBoundariesOverlapCities(transaction, filePath);
 
-  // Official boundaries end at the shore. A city keeps its sea, so that bridges and ferries stay covered.
+  // Official boundaries end at the shore. A city keeps its sea, so that bridges stay covered.
   const { rows } = await transaction.execute<{ ibge_code: string }>(sql`
     update ${coverageAreas} area set polygon = ST_Multi(ST_CollectionExtract(ST_Union(
       (select ST_Union(shape) from new_boundaries where ibge_code = area.ibge_code),

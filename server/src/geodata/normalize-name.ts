@@ -1,4 +1,4 @@
-/** Lowercase words without accents or punctuation: "Santa Bárbara d’Oeste" → "santa barbara d oeste". */
+/** Lowercase words without accents or punctuation: "São João del-Rei" → "sao joao del rei". */
 export function normalizeName(name: string): string {
   return name
     .replace(/[ºª]/g, "")

@@ -1,11 +1,11 @@
 import { max, type SQL, sql } from "drizzle-orm";
+import type { Coordinates } from "../core/coordinates";
 import { type Database, getSingleRow } from "../core/database/client";
 import { places } from "../geocoding/tables";
 import { readInBatches } from "../geodata/read-in-batches";
 import { highways, landAreas, osmImports, roads } from "../geodata/tables";
 import { buildEstimateNetwork } from "./estimate/estimate-network";
 import { EstimateRouter } from "./estimate/estimate-router";
-import type { Coordinates } from "../core/coordinates";
 import { convertPositions, type Position } from "./geometry/polyline";
 import { type Road, StreetNetworkBuilder } from "./streets/street-network";
 import { StreetRouter } from "./streets/street-router";
@@ -55,8 +55,9 @@ export async function loadStreetRouter(database: Database): Promise<StreetRouter
     from ${roads} order by line`;
   await database.transaction((transaction) =>
     readInBatches<RoadRecord>(transaction, query, (records) => {
-      for (const record of records)
+      for (const record of records) {
         builder.addRoad({ ...record, line: convertPositions(record.positions) });
+      }
     }),
   );
   const network = builder.build();

@@ -16,7 +16,7 @@ export interface Routers {
   streets?: StreetRouter;
 }
 
-/** The estimate's weight grows from 0 to 1 as a trip leaves the imported roads, so there is no jump. */
+/** The estimate's weight grows from 0 to 1 as a trip leaves the imported roads, with no jump. */
 function blendRoutes(
   routers: Routers,
   from: Coordinates,

@@ -56,7 +56,7 @@ describe("GET /geocoding/search after an import", () => {
     });
   });
 
-  it.each(["BR-116 km 230", "br 116, km230", "SP-60 km 230"])(
+  it.each(["BR-116 km 230", "br 116, km230", "SP-60 km 230", "Dutra km 230"])(
     "locates the marker of %j exactly",
     async (query) => {
       const [place] = await searchPlaces(query);

@@ -1,9 +1,10 @@
 import { sql } from "drizzle-orm";
 import type { Coordinates } from "../../core/coordinates";
 import type { Database } from "../../core/database/client";
+import { getNameKey } from "../../geocoding/search-terms";
 import { extractHighwayReferences } from "../highway-reference";
 import { roads } from "../tables";
-import { extractPointFeatures, extractRoadFeatures, type Feature, getNameKey } from "./features";
+import { extractPointFeatures, extractRoadFeatures, type Feature } from "./features";
 import type { NodeStore } from "./node-store";
 import type { OsmNode, OsmWay } from "./read-elements";
 import { findRoadProfile, type RoadProfile } from "./road-profile";

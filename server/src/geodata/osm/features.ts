@@ -1,4 +1,3 @@
-import { extractExpandedTerms, findStreetType } from "../../geocoding/search-terms";
 import type { PlaceRow } from "../../geocoding/tables";
 import { extractHighwayReferences } from "../highway-reference";
 import type { Tags } from "./read-elements";
@@ -66,9 +65,4 @@ export function extractRoadFeatures(tags: Tags): Feature[] {
   const features = references.map((name): Feature => ({ kind: "highway", name }));
   if (tags.name) features.push({ kind: "street", name: tags.name });
   return [...features, ...extractAddresses(tags, tags.name)];
-}
-
-/** Equal for the spellings of one name, such as "Av. Paulista" and "Avenida Paulista". */
-export function getNameKey(name: string): string {
-  return [findStreetType(name), ...extractExpandedTerms(name)].join(" ");
 }

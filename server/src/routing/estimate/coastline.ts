@@ -21,8 +21,8 @@ function calculateSide([start, end]: Segment, point: Coordinates): number {
 
 /** Returns the fraction of `segment` at which `other` crosses it. */
 function findCrossing(segment: Segment, other: Segment): number | undefined {
-  if (calculateSide(segment, other[0]) > 0 === calculateSide(segment, other[1]) > 0)
-    return undefined;
+  const [isStartOnLeft, isEndOnLeft] = other.map((point) => calculateSide(segment, point) > 0);
+  if (isStartOnLeft === isEndOnLeft) return undefined;
 
   const startSide = calculateSide(other, segment[0]);
   const endSide = calculateSide(other, segment[1]);

@@ -6,7 +6,7 @@ import type { EstimateNetwork } from "./estimate-network";
 
 /** A link this much longer than the one to the nearest settlement is never the best way in or out. */
 const LINK_RADIUS_KM = 45;
-/** A penalty, unlike a ban, has no jump where a line first touches water and leaves no island unreachable. */
+/** Unlike a ban, a penalty has no jump where a line first touches water, and isolates no island. */
 const OPEN_WATER_PENALTY_FACTOR = 10;
 
 interface EstimatedRoute {

@@ -47,7 +47,7 @@ export class SearchTree {
     this.queue.push(node, cost + this.estimateCost(node));
   }
 
-  /** Returns the next node whose cost is final, unless every path through it costs `costLimit` or more. */
+  /** Returns the next node whose cost is final, while a path below `costLimit` may remain. */
   settleNextNode(costLimit: number): number | undefined {
     while ((this.queue.peekValue() ?? Infinity) < costLimit) {
       const node = this.queue.pop();
