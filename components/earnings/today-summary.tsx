@@ -61,7 +61,7 @@ function StatCard({ label, value, hasStar, onPress }: StatCardProps): ReactEleme
         <Text variant="title" className="shrink">
           {value}
         </Text>
-        {hasStar && <Icon name="star" color="warning" size={20} />}
+        {hasStar && <Icon name="star" color="star" size={20} />}
       </View>
     </Card>
   );

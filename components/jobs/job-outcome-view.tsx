@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { PaymentCard } from "@/components/activity/payment-card";
 import { CompletionIllustration } from "@/components/illustrations/completion-illustration";
 import { Button } from "@/components/ui/button";
@@ -58,7 +59,11 @@ export function JobOutcomeView({ job }: { job: Job }): ReactElement {
         />
       ) : (
         <EmptyState
-          picture={<CompletionIllustration />}
+          picture={
+            <View className="grow justify-end self-stretch max-h-48">
+              <CompletionIllustration />
+            </View>
+          }
           title={title}
           message={t("jobs.outcome.completedHint")}
         />
