@@ -1,6 +1,7 @@
-// The smpp package ships no types. These cover the part that the sender uses.
+// The smpp package ships no types. These cover the part that the sender and its tests use.
 declare module "smpp" {
   import type { EventEmitter } from "node:events";
+  import type { Server } from "node:net";
 
   export interface Pdu {
     command_status: number;
@@ -16,10 +17,13 @@ declare module "smpp" {
 
   const smpp: {
     connect(options: { url: string; auto_enquire_link_period: number }): Session;
+    createServer(onSession: (session: Session) => void): Server & { sessions: Session[] };
     PDU: new (command: string, fields: object) => Pdu;
     ENCODING: { UCS2: number };
     TON: { INTERNATIONAL: number };
     NPI: { ISDN: number };
+    ESME_RBINDFAIL: number;
+    ESME_RTHROTTLED: number;
   };
   export default smpp;
 }

@@ -24,7 +24,7 @@ const MALFORMED_JSON_VALUES = [
 
 /** Already URL-encoded, some of them incorrectly. */
 export const MALFORMED_PARAMETER_VALUES = [
-  ...MALFORMED_STRINGS.map((text) => encodeURIComponent(text.toWellFormed())),
+  ...MALFORMED_STRINGS.map((text) => encodeURIComponent(Buffer.from(text).toString())),
   ...["%", "%E0%A4%A", "%ED%A0%80", "..%2F..%2Fpackage.json", "%26%7C!(%3A*"],
   ...["NaN", "Infinity", "1e999", "9".repeat(30), "2147483648", "-1", "0.5", "5e-324"],
   "9999999999999_ffffffff-ffff-ffff-ffff-ffffffffffff",

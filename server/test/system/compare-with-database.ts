@@ -1,6 +1,16 @@
 import { server } from "../support/test-server";
 import type { Workload } from "./workload";
 
+interface Comparison {
+  completedJobCount: number;
+  expiredSearchCount: number;
+  duplicateRequestCount: number;
+  lostWriteCount: number;
+  overlappingJobCount: number;
+  maxExpiryDelaySeconds: number;
+  maxClientDelaySeconds: number;
+}
+
 const COMPARISON_QUERY = `
   with observations as (
     select * from json_to_recordset($1) as o(id uuid, version int, status request_status, role text, at timestamptz)
@@ -37,7 +47,7 @@ const COMPARISON_QUERY = `
 
 /** Compares what the clients were told with what the database holds. */
 export async function compareWithDatabase(workload: Workload) {
-  const { rows } = await server.pool.query(COMPARISON_QUERY, [
+  const { rows } = await server.pool.query<Comparison>(COMPARISON_QUERY, [
     JSON.stringify(workload.observations),
     workload.offerIds,
     workload.ratedRequestIds,
