@@ -1,10 +1,12 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { OfflineBanner } from "@/components/ui/offline-banner";
 import { radii, sizes } from "@/theme.config";
 import { MapInsetsContext } from "./route-map";
+
+const MIN_MAP_HEIGHT = 184;
 
 interface MapScreenProps extends PropsWithChildren {
   /** Without a header the map extends under the status bar. */
@@ -26,6 +28,7 @@ export function MapScreen({
   children,
 }: MapScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const mapTopInset = header ? 0 : insets.top;
   return (
     <KeyboardAvoidingView
@@ -36,7 +39,10 @@ export function MapScreen({
       {header ? <View style={{ paddingTop: insets.top }}>{header}</View> : null}
       <View
         className="flex-1"
-        style={{ minHeight: header ? radii.sheet : "40%", marginBottom: -radii.sheet }}
+        style={{
+          minHeight: mapTopInset + (isKeyboardVisible ? radii.sheet : MIN_MAP_HEIGHT),
+          marginBottom: -radii.sheet,
+        }}
       >
         <MapInsetsContext value={{ top: mapTopInset + sizes.touchTarget / 2, bottom: radii.sheet }}>
           {map}

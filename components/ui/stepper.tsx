@@ -70,7 +70,7 @@ export function Stepper({
               <Text
                 variant={index === currentIndex ? "captionStrong" : "caption"}
                 color={index === currentIndex ? "onSurface" : "onSurfaceVariant"}
-                className="text-center"
+                className="-mx-2 text-center"
                 isCompact
               >
                 {label}
