@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Stars } from "@/components/stars";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
+import { useTheme } from "@/hooks/use-theme";
 import type { RatingPage } from "@/lib/api/generated";
 import { formatNumber, formatRating } from "@/lib/i18n/format";
 
@@ -14,6 +15,7 @@ export function RatingDistribution({
   page: RatingPage | undefined;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (!page?.ratingAverage) return null;
 
   const formatCount = (count: number): string =>
@@ -40,8 +42,11 @@ export function RatingDistribution({
             </Text>
             <View className="h-2 flex-1 overflow-hidden rounded-full bg-surfaceVariant">
               <View
-                className="h-2 rounded-full bg-star"
-                style={{ width: `${(100 * count) / page.ratingCount}%` }}
+                className="h-2 rounded-full"
+                style={{
+                  width: `${(100 * count) / page.ratingCount}%`,
+                  backgroundColor: colors.star,
+                }}
               />
             </View>
             <Text

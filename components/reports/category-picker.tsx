@@ -5,19 +5,10 @@ import { FieldError } from "@/components/ui/field-error";
 import { Icon } from "@/components/ui/icon";
 import { Option } from "@/components/ui/option";
 import { Text } from "@/components/ui/text";
-import type { IconName } from "@/constants/icons";
 import { useCurrentUser } from "@/hooks/use-session";
 import type { ReportCategory } from "@/lib/api/generated";
 import { listReportCategories } from "@/lib/input/problem-report";
-import type { ColorName } from "@/theme.config";
-
-const CATEGORY_ICONS: Record<ReportCategory, { name: IconName; color: ColorName }> = {
-  overcharge: { name: "cash-plus", color: "success" },
-  no_show: { name: "account-clock-outline", color: "info" },
-  damage: { name: "car-wrench", color: "warning" },
-  unsafe_conduct: { name: "shield-alert-outline", color: "error" },
-  other: { name: "message-text-outline", color: "tertiary" },
-};
+import { CATEGORY_ICONS } from "./category-icons";
 
 interface CategoryPickerProps {
   value: ReportCategory | undefined;
@@ -37,7 +28,9 @@ export function CategoryPicker({ value, onChange, errorCode }: CategoryPickerPro
         <Option
           key={category}
           label={t(`reports.categories.${category}`)}
-          leading={<Icon {...CATEGORY_ICONS[category]} />}
+          leading={
+            <Icon name={CATEGORY_ICONS[category].icon} color={CATEGORY_ICONS[category].color} />
+          }
           isSelected={category === value}
           onPress={() => onChange(category)}
         />
