@@ -33,6 +33,7 @@ export function LocatingView({
       footer={<SkeletonBlock className="h-14" />}
     >
       <AddressSkeleton />
+      <SkeletonBlock className="h-4 w-1/2" />
       <SkeletonBlock className="h-14" />
     </MapScreen>
   );

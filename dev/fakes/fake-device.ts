@@ -13,6 +13,8 @@ export interface DeviceState {
   locationPromptResult: LocationAccess;
   /** Null when the GPS has no fix. */
   position: Coordinates | null;
+  /** How long a requested fix takes. */
+  positionDelayMs: number;
   notificationPermission: PermissionStatus;
   notificationPromptResult: PermissionStatus;
   imagePickResult: ImagePickResult;
@@ -26,6 +28,7 @@ const DEFAULT_STATE: DeviceState = {
   locationAccess: "granted",
   locationPromptResult: "granted",
   position: { lat: -23.5585, lng: -46.6455 },
+  positionDelayMs: 0,
   notificationPermission: "granted",
   notificationPromptResult: "granted",
   imagePickResult: { status: "picked", uri: "file:///photo.jpg" },

@@ -10,7 +10,8 @@ export function createFakeLocationService({ state }: FakeDevice): LocationServic
       return state.getState().locationAccess;
     },
     async getCurrentPosition() {
-      const { position } = state.getState();
+      const { position, positionDelayMs } = state.getState();
+      if (positionDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, positionDelayMs));
       if (!position) throw new Error("No GPS fix");
       return position;
     },

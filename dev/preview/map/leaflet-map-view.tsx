@@ -45,9 +45,17 @@ function Camera({ focus, focusPadding, onPress }: MapViewProps): null {
   const map = useMapEvents({ click: ({ latlng: { lat, lng } }) => onPress?.({ lat, lng }) });
   useEffect(() => {
     const { top, right, bottom, left } = focusPadding;
+    // After a pan or a click, a resized sheet must not return it to `focus`.
+    let isUserControlled = false;
+    const markUserControlled = (): void => {
+      isUserControlled = true;
+    };
+    map.on("dragstart click", markUserControlled);
     // The observer also fires once when it starts.
     const observer = new ResizeObserver(() => {
-      map.invalidateSize({ animate: false }).fitBounds(latLngBounds(focus), {
+      map.invalidateSize({ animate: false });
+      if (isUserControlled) return;
+      map.fitBounds(latLngBounds(focus), {
         paddingTopLeft: [left, top],
         paddingBottomRight: [right, bottom],
         maxZoom: MAX_FOCUS_ZOOM,
@@ -55,7 +63,10 @@ function Camera({ focus, focusPadding, onPress }: MapViewProps): null {
       });
     });
     observer.observe(map.getContainer());
-    return () => observer.disconnect();
+    return () => {
+      observer.disconnect();
+      map.off("dragstart click", markUserControlled);
+    };
   }, [map, focus, focusPadding]);
   return null;
 }

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { NEARBY_POSITION } from "@/test/fixtures/request";
 import { DROPOFF_POSITION, PICKUP_POSITION } from "@/test/fixtures/routes";
 import { press } from "@/test/support/actions";
-import { getPinPosition } from "@/test/support/map-actions";
-import { changeAppState } from "@/test/support/render-app";
+import { getPinPosition, tapMap } from "@/test/support/map-actions";
+import { advanceTime, changeAppState } from "@/test/support/render-app";
 import {
   openRequestFlow,
   pressAndSettle,
@@ -97,5 +98,47 @@ it("sends a searched address when the permission is denied", async () => {
 
   expect(await sendRequest(api)).toMatchObject({
     pickup: { ...DROPOFF_POSITION, address: "Rua do Gasômetro, 600" },
+  });
+});
+
+describe("slow GPS fix", () => {
+  const positionDelayMs = 8000;
+
+  it("says that it is finding the location", async () => {
+    await openRequestFlow("jump", { device: { positionDelayMs } });
+
+    expect(screen.getByText("Finding your location…")).toBeOnTheScreen();
+  });
+
+  it("does not replace an address that was searched for meanwhile", async () => {
+    await openRequestFlow("jump", { device: { positionDelayMs } });
+    await press(SEARCH_LABEL);
+    await searchAddress("gasometro 600");
+    await press(/^Rua do Gasômetro/);
+
+    await advanceTime(positionDelayMs);
+
+    expect(getPinPosition("pickup")).toEqual(DROPOFF_POSITION);
+  });
+
+  it("does not replace a pin that was moved after the locate button", async () => {
+    const { device } = await openRequestFlow("jump");
+    device.state.setState({ positionDelayMs });
+    await press("Use my location");
+    await tapMap(NEARBY_POSITION);
+
+    await advanceTime(positionDelayMs);
+
+    expect(getPinPosition("pickup")).toEqual(NEARBY_POSITION);
+  });
+
+  it("does not let the fix from before an app switch be confirmed", async () => {
+    const { device } = await openRequestFlow("jump");
+    await changeAppState("background");
+    device.state.setState({ positionDelayMs });
+
+    await changeAppState("active");
+
+    expect(screen.getByRole("button", { name: "Confirm pick-up" })).toBeDisabled();
   });
 });

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { HOUR_MS } from "@/constants/time";
 import type { Service } from "@/lib/api/generated";
 import {
   CAR,
@@ -70,8 +71,9 @@ export const scenes: Scene[] = [
     api: { "GET /geocoding/reverse": createErrorReply("internal_error") },
   }),
   createScene("pickup-offline", [goOffline, tapMap]),
-  createScene("pickup-district", TO_DISTRICT),
+  createScene("pickup-district", TO_DISTRICT, { isMainFlow: true }),
   createScene("pickup-district-confirmation", [...TO_DISTRICT, confirmPickup]),
+  createScene("gps-locating", [], { device: { positionDelayMs: HOUR_MS } }),
   createScene("gps-no-fix", [], { device: { position: null } }),
   createScene("gps-off", [], { device: { locationAccess: "servicesDisabled" } }),
   ...(["undetermined", "denied", "blocked", "approximate"] as const).map((locationAccess) =>
