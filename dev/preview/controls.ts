@@ -16,6 +16,7 @@ export interface PreviewControls {
   fakeRealtime: FakeRealtimeClient;
   isReady(): boolean;
   navigateTo(destination: Destination): void;
+  reportFontScale(scale: number): void;
   changeLanguage(locale: Locale): void;
 }
 

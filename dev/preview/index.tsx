@@ -9,6 +9,7 @@ import { navigateTo, navigationRef } from "@/lib/navigation/navigation";
 import { createSocketRealtimeClient } from "@/lib/realtime/socket-realtime-client";
 import type { Services } from "@/lib/services/services";
 import { browserSharing, fileInputImagePicker, tabStorage } from "./browser-services";
+import { reportFontScale } from "./font-scale";
 import { LeafletMapView } from "./map/leaflet-map-view";
 import { showIncomingSms } from "./sms-inbox";
 
@@ -37,6 +38,7 @@ window.preview = {
   device,
   fakeRealtime,
   navigateTo,
+  reportFontScale,
   isReady: () => navigationRef.isReady(),
   changeLanguage: (locale) => void i18n.changeLanguage(locale),
 };

@@ -128,6 +128,7 @@ export async function captureScene(
       await page.evaluate(() => window.preview.changeLanguage("en"));
       await saveScreenshot("english");
       await page.evaluate(() => window.preview.changeLanguage("pt-BR"));
+      await page.evaluate(() => window.preview.reportFontScale(2));
       await waitForRendering();
       await doubleFontSize(page);
       await saveScreenshot("large-text");
