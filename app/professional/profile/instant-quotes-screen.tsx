@@ -22,6 +22,15 @@ const SAFEGUARDS = [
   { name: "lockedWheels", icon: "car-brake-alert", color: "tertiary" },
 ] as const;
 
+function DistanceUnit({ maxKm }: { maxKm: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Text variant="small" color="onSurfaceVariant" isCompact>
+      {t("profile.instantQuotes.unit", { maxKm })}
+    </Text>
+  );
+}
+
 function InstantQuotesEditor({ profile }: { profile: ProfessionalProfile }): ReactElement {
   const { t } = useTranslation();
   const savedValues = {
@@ -41,7 +50,7 @@ function InstantQuotesEditor({ profile }: { profile: ProfessionalProfile }): Rea
   const distanceProps = {
     control: form.control,
     inputMode: "numeric",
-    trailing: <Text color="onSurfaceVariant">km</Text>,
+    hint: t("profile.instantQuotes.limitHint"),
   } as const;
 
   return (
@@ -62,14 +71,14 @@ function InstantQuotesEditor({ profile }: { profile: ProfessionalProfile }): Rea
       <FormTextField
         name="instantQuoteMaxPickupKm"
         label={t("profile.instantQuotes.maxPickup")}
-        hint={t("profile.instantQuotes.limitHint", { maxKm: MAX_INSTANT_QUOTE_PICKUP_KM })}
+        trailing={<DistanceUnit maxKm={MAX_INSTANT_QUOTE_PICKUP_KM} />}
         {...distanceProps}
       />
       {profile.services.includes("tow") && (
         <FormTextField
           name="instantQuoteMaxTowKm"
           label={t("profile.instantQuotes.maxTow")}
-          hint={t("profile.instantQuotes.limitHint", { maxKm: MAX_INSTANT_QUOTE_TOW_KM })}
+          trailing={<DistanceUnit maxKm={MAX_INSTANT_QUOTE_TOW_KM} />}
           {...distanceProps}
         />
       )}

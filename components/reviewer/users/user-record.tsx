@@ -84,6 +84,14 @@ export function UserRecord({ detail }: { detail: UserDetail }): ReactElement {
           message={user.suspensionReason}
         />
       )}
+      {user.deletionRequestedAt !== null && (
+        <Notice
+          tone="info"
+          message={t("reviewer.users.deletionNotice", {
+            date: formatDate(user.deletionRequestedAt),
+          })}
+        />
+      )}
       <AccountCard user={user} />
       {activeJob && (
         <RecordSection title={t("reviewer.jobs.active")}>

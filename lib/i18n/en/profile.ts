@@ -32,7 +32,8 @@ export const profile: typeof source = {
     description: "We send your price at once, while you drive",
     maxPickup: "Maximum distance to the pick-up",
     maxTow: "Maximum tow length",
-    limitHint: "From 1 to {{maxKm}} km. Beyond your limit, we ask first.",
+    unit: "km (max. {{maxKm}})",
+    limitHint: "Beyond this, we ask first.",
     withdrawal: {
       title: "You always know",
       description: "We alert you to each offer, and you can withdraw it before the hire.",

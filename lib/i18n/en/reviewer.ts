@@ -157,6 +157,7 @@ export const reviewer: typeof source = {
     unnamed: "No name",
     suspended: "Suspended",
     deleted: "Deletion requested",
+    deletionNotice: "The user deleted this account on {{date}}. Deletion erases the personal data.",
     holder: "Account holder",
     phone: "Number",
     createdAt: "On Pisca since",

@@ -30,7 +30,8 @@ export const profile = {
     description: "Enviamos seu preço na hora, enquanto você dirige",
     maxPickup: "Distância máxima até o veículo",
     maxTow: "Distância máxima de reboque",
-    limitHint: "De 1 a {{maxKm}} km. Se passar, perguntamos antes.",
+    unit: "km (máx. {{maxKm}})",
+    limitHint: "Acima disso, perguntamos antes.",
     withdrawal: {
       title: "Você fica sabendo",
       description: "Avisamos a cada oferta, e dá para retirar antes da contratação.",

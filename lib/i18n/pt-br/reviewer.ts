@@ -159,6 +159,7 @@ export const reviewer = {
     unnamed: "Sem nome",
     suspended: "Conta suspensa",
     deleted: "Exclusão pedida",
+    deletionNotice: "A pessoa excluiu a conta em {{date}}. A exclusão apaga os dados pessoais.",
     holder: "Titular",
     phone: "Celular",
     createdAt: "No Pisca desde",

@@ -49,9 +49,12 @@ export const scenes: Scene[] = [
     name: "reviewer-application-duplicate-longest",
     ...detail,
     api: {
-      [DETAIL_ROUTE]: createApplicationDetail(LONGEST_PROFILE, {
-        duplicates: [{ field: "truckPlate", user: SUSPENDED_SUMMARY }],
-      }),
+      [DETAIL_ROUTE]: createApplicationDetail(
+        { ...LONGEST_PROFILE, status: "pending" },
+        {
+          duplicates: [{ field: "truckPlate", user: SUSPENDED_SUMMARY }],
+        },
+      ),
     },
   },
   {
