@@ -6,7 +6,9 @@ import { searchTerms } from "./tables";
 const MAX_TERM_COUNT = 12;
 /** A shorter word is an initial or unfinished, and has too many completions to look up. */
 export const MIN_WORD_LENGTH = 3;
-const CORRECTABLE_WORD = /^[a-z]{3,}$/;
+const CORRECTABLE_WORD = /^[a-z]{2,}$/;
+/** A shorter word is one edit from the start of very many terms. */
+const MIN_CORRECTABLE_PREFIX_LENGTH = 5;
 /** Shorter street types are one edit away from names: "Rui" from "rua". */
 const MIN_CORRECTABLE_STREET_TYPE_LENGTH = 7;
 const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
@@ -57,13 +59,25 @@ function isMistypedStreetType({ typed }: QueryTerm): boolean {
   );
 }
 
-/** Returns those of `words` with which some term of a place name starts. */
-async function filterKnownWords({ database }: AppContext, words: string[]): Promise<string[]> {
-  const { rows } = await database.execute<{ word: string }>(sql`
-    select word from unnest(${sql.param(words)}::text[]) word,
-      lateral (select from ${searchTerms} where term ~>=~ word and term ~<~ (word || '~')
-        order by term using ~<~ limit 1) known`);
-  return rows.map(({ word }) => word);
+/** Maps each of `words` that starts a term of some place name to the first such term. */
+async function findCompletions(
+  { database }: AppContext,
+  words: string[],
+): Promise<Map<string, string>> {
+  const { rows } = await database.execute<{ word: string; term: string }>(sql`
+    select word, term from unnest(${sql.param(words)}::text[]) word,
+      lateral (select term from ${searchTerms} where term ~>=~ word and term ~<~ (word || '~')
+        order by term using ~<~ limit 1) completion`);
+  return new Map(rows.map(({ word, term }) => [word, term]));
+}
+
+function selectCorrections(
+  { typed, isPrefix }: QueryTerm,
+  completions: Map<string, string>,
+): string[] {
+  const edits = listSingleEdits(typed).filter((edit) => completions.has(edit));
+  const allowsPrefixes = isPrefix && typed.length >= MIN_CORRECTABLE_PREFIX_LENGTH;
+  return allowsPrefixes ? edits : edits.filter((edit) => completions.get(edit) === edit);
 }
 
 /** Adds the spellings one typo away: to the unknown words, or to every word if all are known. */
@@ -74,17 +88,15 @@ export async function addCorrections(
   const [firstTerm, ...otherTerms] = terms;
   if (firstTerm && isMistypedStreetType(firstTerm)) return otherTerms;
 
-  const knownWords = await filterKnownWords(
-    context,
-    terms.map(({ typed }) => typed),
+  const words = terms.map(({ typed }) => typed);
+  const knownWords = await findCompletions(context, words);
+  const unknownWords = words.filter(
+    (word) => !knownWords.has(word) && CORRECTABLE_WORD.test(word) && !isShortWord(word),
   );
-  const hasUnknownWord = knownWords.length < terms.length;
-  const editsByTerm = terms.map(({ typed }) =>
-    hasUnknownWord && knownWords.includes(typed) ? [] : listSingleEdits(typed),
-  );
-  const knownEdits = new Set(await filterKnownWords(context, editsByTerm.flat()));
-  return terms.map((term, index) => {
-    const corrections = editsByTerm[index]?.filter((edit) => knownEdits.has(edit)) ?? [];
-    return { ...term, spellings: [...term.spellings, ...corrections] };
-  });
+  const suspectWords = unknownWords.length > 0 ? unknownWords : words;
+  const completions = await findCompletions(context, suspectWords.flatMap(listSingleEdits));
+  return terms.map((term) => ({
+    ...term,
+    spellings: [...term.spellings, ...selectCorrections(term, completions)],
+  }));
 }

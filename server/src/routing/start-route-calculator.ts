@@ -6,6 +6,8 @@ import { findLatestImportId } from "./load-routers";
 import type { RouteCalculator } from "./route-calculator";
 
 export const IMPORT_POLL_INTERVAL_MS = 10_000;
+/** A route allocates little, and the default of 48 MB only adds to the memory of the process. */
+const YOUNG_GENERATION_SIZE_MB = 8;
 
 export interface RouteCalculatorOptions {
   pool: pg.Pool;
@@ -35,6 +37,7 @@ async function startWorker({
     workerData: { databaseUrl },
     minThreads: 1,
     maxThreads: 1,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
   });
   worker.on("error", (error) => logger.error({ error }, "Route worker failed"));
   try {

@@ -22,27 +22,7 @@ export interface Path extends Branch {
   cost: number;
 }
 
-interface Goal {
-  links: Link[];
-  bestCost: number;
-  bestNode?: number;
-}
-
-/** A node that costs this much improves no goal. */
-function getCostLimit(goals: Goal[]): number {
-  return Math.max(...goals.map(({ links, bestCost }) => (links.length > 0 ? bestCost : 0)));
-}
-
-function updateGoal(goal: Goal, node: number, nodeCost: number): void {
-  for (const link of goal.links) {
-    if (link.node === node && link.cost + nodeCost < goal.bestCost) {
-      goal.bestCost = link.cost + nodeCost;
-      goal.bestNode = node;
-    }
-  }
-}
-
-/** Finds the cheapest paths from many origins with one search backward from the destination. */
+/** Finds the cheapest paths from many origins by growing one tree from the destination. */
 export class PathFinder {
   private readonly minCostPerDegree: number;
   private readonly tree: SearchTree;
@@ -57,13 +37,12 @@ export class PathFinder {
   /** Uses minor edges in the middle of a trip only if the major ones do not connect its ends. */
   findPaths(origins: Origin[], destinationLinks: Link[]): (Path | undefined)[] {
     this.markLocalNodes([destinationLinks, ...origins.map(({ links }) => links)]);
-    let goals = this.searchBackward(origins, destinationLinks, INCOMING | MAJOR);
-    if (getCostLimit(goals) === Infinity)
-      goals = this.searchBackward(origins, destinationLinks, INCOMING);
-
-    return goals.map(({ bestNode, bestCost }) =>
-      bestNode === undefined ? undefined : { ...this.tree.traceBranch(bestNode), cost: bestCost },
+    const paths = this.searchBackward(origins, destinationLinks, INCOMING | MAJOR);
+    const hasUnreachedOrigin = origins.some(
+      ({ links, directCost }, index) =>
+        !paths[index] && links.length > 0 && directCost === Infinity,
     );
+    return hasUnreachedOrigin ? this.searchBackward(origins, destinationLinks, INCOMING) : paths;
   }
 
   private markLocalNodes(tripEnds: Link[][]): void {
@@ -80,24 +59,36 @@ export class PathFinder {
     origins: Origin[],
     destinationLinks: Link[],
     midTripFlags: number,
-  ): Goal[] {
-    const { tree, localNodes } = this;
-    const goals = origins.map(({ links, directCost }): Goal => ({ links, bestCost: directCost }));
-    const goalNodes = new Set(goals.flatMap(({ links }) => links.map(({ node }) => node)));
-    tree.startSearch(createCostHeuristic(this.graph, [...goalNodes], this.minCostPerDegree));
-    for (const { node, cost } of destinationLinks) tree.relaxNode(node, cost);
+  ): (Path | undefined)[] {
+    this.tree.clear();
+    for (const { node, cost } of destinationLinks) this.tree.relaxNode(node, cost);
+    return origins.map((origin) => this.growTreeToOrigin(origin, midTripFlags));
+  }
 
-    let costLimit = getCostLimit(goals);
+  private growTreeToOrigin({ links, directCost }: Origin, midTripFlags: number): Path | undefined {
+    if (links.length === 0) return undefined;
+
+    const { tree, localNodes } = this;
+    const linkedNodes = new Set(links.map(({ node }) => node));
+    let best: Link | undefined;
+
+    function considerNode(settledNode: number): void {
+      for (const link of links) {
+        if (link.node !== settledNode) continue;
+        const cost = link.cost + tree.getCost(settledNode);
+        if (cost < (best?.cost ?? directCost)) best = { node: settledNode, cost };
+      }
+    }
+
+    [...linkedNodes].filter((node) => tree.isSettled(node)).forEach(considerNode);
+    tree.setHeuristic(createCostHeuristic(this.graph, [...linkedNodes], this.minCostPerDegree));
     for (;;) {
-      const node = tree.settleNextNode(costLimit);
-      if (node === undefined) return goals;
+      const node = tree.settleNextNode(best?.cost ?? directCost);
+      if (node === undefined) return best && { ...tree.traceBranch(best.node), cost: best.cost };
 
       const isLocal = localNodes.has(node);
       tree.expandNode(node, isLocal ? INCOMING : midTripFlags);
-      if (isLocal && goalNodes.has(node)) {
-        for (const goal of goals) updateGoal(goal, node, tree.getCost(node));
-        costLimit = getCostLimit(goals);
-      }
+      if (isLocal && linkedNodes.has(node)) considerNode(node);
     }
   }
 }

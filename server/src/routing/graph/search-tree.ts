@@ -28,11 +28,24 @@ export class SearchTree {
     this.settledNodes = new NodeSet(graph.nodeCount);
   }
 
-  startSearch(estimateCost: (node: number) => number): void {
-    this.estimateCost = estimateCost;
+  clear(): void {
     this.queue.clear();
     this.reachedNodes.clear();
     this.settledNodes.clear();
+  }
+
+  /** Directs the search at a new goal. Settled costs stay valid, so only the queue is reordered. */
+  setHeuristic(estimateCost: (node: number) => number): void {
+    const frontier: number[] = [];
+    for (let node = this.queue.pop(); node !== undefined; node = this.queue.pop()) {
+      if (!this.isSettled(node)) frontier.push(node);
+    }
+    this.estimateCost = estimateCost;
+    for (const node of frontier) this.queue.push(node, this.getCost(node) + estimateCost(node));
+  }
+
+  isSettled(node: number): boolean {
+    return this.settledNodes.has(node);
   }
 
   getCost(node: number): number {
@@ -51,7 +64,7 @@ export class SearchTree {
   settleNextNode(costLimit: number): number | undefined {
     while ((this.queue.peekValue() ?? Infinity) < costLimit) {
       const node = this.queue.pop();
-      if (node !== undefined && !this.settledNodes.has(node)) {
+      if (node !== undefined && !this.isSettled(node)) {
         this.settledNodes.add(node);
         return node;
       }
@@ -67,7 +80,7 @@ export class SearchTree {
     for (let arc = readAt(arcOffsets, node); arc < end; arc++) {
       if ((readAt(arcFlags, arc) & requiredFlags) !== requiredFlags) continue;
       const neighbor = readAt(arcNeighbors, arc);
-      if (this.settledNodes.has(neighbor)) continue;
+      if (this.isSettled(neighbor)) continue;
 
       const edge = readAt(arcEdges, arc);
       this.relaxNode(neighbor, cost + readAt(edgeCosts, edge), edge);
