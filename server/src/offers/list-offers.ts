@@ -8,18 +8,22 @@ import { requests } from "../requests/tables";
 import type { Offer, OfferList } from "./schemas";
 import { offers } from "./tables";
 
-const selectOpenOffers = definePreparedQuery("select_open_offers", (database) => {
-  const { userId, legalName, truckType, ratingAverage, ratingCount } = professionalProfiles;
-  return database
-    .select({
-      offer: offers,
-      professional: { id: userId, legalName, truckType, ratingAverage, ratingCount },
-    })
+export const offerProfessionalFields = {
+  id: professionalProfiles.userId,
+  legalName: professionalProfiles.legalName,
+  truckType: professionalProfiles.truckType,
+  ratingAverage: professionalProfiles.ratingAverage,
+  ratingCount: professionalProfiles.ratingCount,
+};
+
+const selectOpenOffers = definePreparedQuery("select_open_offers", (database) =>
+  database
+    .select({ offer: offers, professional: offerProfessionalFields })
     .from(offers)
-    .innerJoin(professionalProfiles, eq(userId, offers.professionalId))
+    .innerJoin(professionalProfiles, eq(professionalProfiles.userId, offers.professionalId))
     .where(and(eq(offers.requestId, sql.placeholder("requestId")), eq(offers.status, "open")))
-    .orderBy(asc(offers.createdAt), asc(offers.id));
-});
+    .orderBy(asc(offers.createdAt), asc(offers.id)),
+);
 
 export async function listOpenOffers(
   { database }: AppContext,

@@ -6,7 +6,14 @@ import { type OfferRow, offers } from "../offers/tables";
 import type { PaymentMethod } from "./schemas";
 import { paymentRecords } from "./tables";
 
-export function listPaymentMethods(offer: OfferRow): PaymentMethod[] {
+export const paymentFields = {
+  method: paymentRecords.method,
+  amountCents: paymentRecords.amountCents,
+};
+
+export function listPaymentMethods(
+  offer: Pick<OfferRow, "acceptsCard" | "acceptsPix">,
+): PaymentMethod[] {
   const methods: PaymentMethod[] = ["cash"];
   if (offer.acceptsCard) methods.push("debit", "credit");
   if (offer.acceptsPix) methods.push("pix");

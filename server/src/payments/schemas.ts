@@ -10,3 +10,5 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 export const paymentSchema = z
   .object({ method: paymentMethodSchema, amountCents: z.int() })
   .meta({ id: "Payment" });
+
+export type Payment = z.infer<typeof paymentSchema>;

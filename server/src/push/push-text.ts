@@ -6,13 +6,15 @@ import type { PushMessage } from "./schemas";
 
 const PUSH_TEXTS: Record<Locale, PushTexts> = { "pt-BR": PT_BR_PUSH_TEXTS, en: EN_PUSH_TEXTS };
 
-/** A quoted price is always a whole number of reais. */
+// A quoted price is always a whole number of reais.
+const PRICE_OPTIONS = { style: "currency", currency: "BRL", maximumFractionDigits: 0 } as const;
+const PRICE_FORMATS: Record<Locale, Intl.NumberFormat> = {
+  "pt-BR": new Intl.NumberFormat("pt-BR", PRICE_OPTIONS),
+  en: new Intl.NumberFormat("en", PRICE_OPTIONS),
+};
+
 function formatPrice(priceCents: number, locale: Locale): string {
-  return (priceCents / 100).toLocaleString(locale, {
-    style: "currency",
-    currency: "BRL",
-    maximumFractionDigits: 0,
-  });
+  return PRICE_FORMATS[locale].format(priceCents / 100);
 }
 
 export function formatPushText(

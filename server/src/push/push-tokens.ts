@@ -1,6 +1,7 @@
-import { and, eq, gt, inArray } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { sessions } from "../auth/tables";
 import type { AppContext } from "../context";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import { runInTransaction } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import type { Locale } from "../core/validation/common-schemas";
@@ -35,11 +36,8 @@ export function savePushToken(
   });
 }
 
-export function listPushRecipients(
-  { database, clock }: AppContext,
-  userIds: string[],
-): Promise<PushRecipient[]> {
-  return database
+const selectRecipients = definePreparedQuery("select_push_recipients", (database) =>
+  database
     .select({
       token: pushTokens.token,
       platform: pushTokens.platform,
@@ -49,5 +47,17 @@ export function listPushRecipients(
     .from(pushTokens)
     .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, clock.now())));
+    .where(
+      and(
+        sql`${sessions.userId} = any(${sql.placeholder("userIds")})`,
+        gt(sessions.expiresAt, sql.placeholder("now")),
+      ),
+    ),
+);
+
+export function listPushRecipients(
+  { database, clock }: AppContext,
+  userIds: string[],
+): Promise<PushRecipient[]> {
+  return selectRecipients(database, { userIds, now: clock.now() });
 }

@@ -8,11 +8,20 @@ import { professionalProfiles } from "../professionals/tables";
 import { getPartyRequest } from "../requests/find-requests";
 import { lockProfessional } from "../requests/locking";
 import type { Rating, RatingInput } from "./schemas";
-import { type RatingRow, ratings } from "./tables";
+import { ratings } from "./tables";
 
 const RATING_EDIT_WINDOW_MS = 24 * HOUR_MS;
 
-export function buildRating(rating: RatingRow): Rating {
+export type StoredRating = Omit<Rating, "editableUntil">;
+
+export const storedRatingFields = {
+  id: ratings.id,
+  stars: ratings.stars,
+  comment: ratings.comment,
+  createdAt: ratings.createdAt,
+};
+
+export function buildRating(rating: StoredRating): Rating {
   return { ...rating, editableUntil: addMilliseconds(rating.createdAt, RATING_EDIT_WINDOW_MS) };
 }
 

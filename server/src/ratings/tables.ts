@@ -27,5 +27,3 @@ export const ratings = pgTable(
     check("ratings_stars_range", sql`${table.stars} between 1 and 5`),
   ],
 );
-
-export type RatingRow = typeof ratings.$inferSelect;

@@ -1,6 +1,5 @@
 import { and, eq } from "drizzle-orm";
 import type { AppContext } from "../context";
-import { getSingleRow } from "../core/database/client";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { hashToken } from "../core/hashing";
@@ -13,7 +12,7 @@ import {
 } from "../matching/search";
 import { type VehicleSnapshot, vehicleSnapshotSchema } from "../vehicles/schemas";
 import { getVehicle } from "../vehicles/vehicles";
-import { assertNoActiveRequest } from "./find-requests";
+import { ActiveRequestError } from "./find-requests";
 import type { RequestInput } from "./input-schemas";
 import { planTow, resolvePickup, type TowPlan } from "./itinerary";
 import type { RequestLocation } from "./locations";
@@ -58,44 +57,48 @@ async function resolveDetails(
   context: AppContext,
   { driverId, input }: Submission,
 ): Promise<ResolvedDetails> {
-  const vehicle = await getVehicle(context, driverId, input.vehicleId);
-  const pickup = await resolvePickup(context, input.pickup);
   const dropoff = input.service === "tow" ? input.dropoff : null;
+  const [vehicle, pickup] = await Promise.all([
+    getVehicle(context, driverId, input.vehicleId),
+    resolvePickup(context, input.pickup),
+  ]);
   const tow = dropoff ? await planTow(context, pickup, dropoff) : null;
   return { vehicle: vehicleSnapshotSchema.parse(vehicle), pickup, tow };
 }
 
+/** Inserts nothing when the driver has an active request or has used the idempotency key. */
 async function insertRequest(
   transaction: TransactionContext,
   { driverId, idempotencyKey, input }: Submission,
   { vehicle, pickup, tow }: ResolvedDetails,
-): Promise<RequestRow> {
+): Promise<RequestRow | undefined> {
   const { database, clock } = transaction;
   const now = clock.now();
-  const request = getSingleRow(
-    await database
-      .insert(requests)
-      .values({
-        driverId,
-        idempotencyKey,
-        inputHash: hashInput(input),
-        service: input.service,
-        vehicleId: input.vehicleId,
-        vehicle,
-        pickup,
-        dropoff: tow?.dropoff,
-        routeKm: tow?.route.distanceKm,
-        rolls: input.service === "tow" ? input.rolls : null,
-        wheelPosition: input.service === "tire" ? input.wheelPosition : null,
-        notes: input.notes || null,
-        status: "searching",
-        searchRadiusKm: SEARCH_RADII_KM[0],
-        searchExpiresAt: calculateSearchDeadline(now),
-        createdAt: now,
-        statusChangedAt: now,
-      })
-      .returning(),
-  );
+  const [request] = await database
+    .insert(requests)
+    .values({
+      driverId,
+      idempotencyKey,
+      inputHash: hashInput(input),
+      service: input.service,
+      vehicleId: input.vehicleId,
+      vehicle,
+      pickup,
+      dropoff: tow?.dropoff,
+      routeKm: tow?.route.distanceKm,
+      rolls: input.service === "tow" ? input.rolls : null,
+      wheelPosition: input.service === "tire" ? input.wheelPosition : null,
+      notes: input.notes || null,
+      status: "searching",
+      searchRadiusKm: SEARCH_RADII_KM[0],
+      searchExpiresAt: calculateSearchDeadline(now),
+      createdAt: now,
+      statusChangedAt: now,
+    })
+    .onConflictDoNothing()
+    .returning();
+  if (!request) return undefined;
+
   if (tow) await database.insert(towRoutes).values({ ...tow, requestId: request.id });
   await recordTransition(transaction, request, { actor: { role: "driver", userId: driverId } });
   await scheduleSearch(transaction, request, REMATCH_INTERVAL_MS);
@@ -111,12 +114,14 @@ export async function createRequest(context: AppContext, submission: Submission)
   const details = await resolveDetails(context, submission);
   const request = await runInTransaction(context, async (transaction) => {
     await lockUnsuspendedUser(transaction, submission.driverId);
-    const concurrentRequest = await findSubmittedRequest(transaction, submission);
-    if (concurrentRequest) return concurrentRequest;
-
-    await assertNoActiveRequest(transaction, submission.driverId);
     return insertRequest(transaction, submission, details);
   });
+  if (!request) {
+    const concurrentRequest = await findSubmittedRequest(context, submission);
+    if (concurrentRequest) return concurrentRequest.id;
+    throw new ActiveRequestError(submission.driverId);
+  }
+
   await matchRequest(context, request);
   return request.id;
 }

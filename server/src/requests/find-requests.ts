@@ -66,7 +66,8 @@ export async function findActiveRequest(
   return request;
 }
 
-export async function assertNoActiveRequest(context: AppContext, driverId: string): Promise<void> {
-  const request = await findActiveRequest(context, driverId);
-  if (request) throw new ApiError("active_request_exists", `Request ${request.id} is still active`);
+export class ActiveRequestError extends ApiError {
+  constructor(driverId: string) {
+    super("active_request_exists", `Driver ${driverId} already has an active request`);
+  }
 }

@@ -2,8 +2,9 @@ import { and, desc, eq, isNotNull, not, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import { buildPage, type Page, type PageQuery } from "../core/http/pagination";
+import { paymentFields } from "../payments/payments";
 import { paymentRecords } from "../payments/tables";
-import { buildRating } from "../ratings/save-rating";
+import { buildRating, storedRatingFields } from "../ratings/save-rating";
 import { ratings } from "../ratings/tables";
 import type { RequestLocation } from "./locations";
 import type { RequestSummary } from "./schemas";
@@ -15,11 +16,30 @@ const SCANNED_TOW_COUNT = 50;
 /** Sorts after every row, so that the first page needs no query of its own. */
 const FIRST_PAGE_CURSOR = { time: "infinity", id: "ffffffff-ffff-ffff-ffff-ffffffffffff" };
 
+const requestFields = {
+  id: requests.id,
+  service: requests.service,
+  status: requests.status,
+  vehicle: requests.vehicle,
+  pickup: requests.pickup,
+  dropoff: requests.dropoff,
+  routeKm: requests.routeKm,
+  rolls: requests.rolls,
+  wheelPosition: requests.wheelPosition,
+  notes: requests.notes,
+  priceCents: requests.priceCents,
+  cancelledBy: requests.cancelledBy,
+  createdAt: requests.createdAt,
+  statusChangedAt: requests.statusChangedAt,
+};
+
+type ListedRequest = RequestSummary & Pick<RequestRow, keyof typeof requestFields>;
+
 type SummaryLister = (
   context: AppContext,
   userId: string,
   query: PageQuery,
-) => Promise<Page<RequestRow & RequestSummary>>;
+) => Promise<Page<ListedRequest>>;
 
 /** Lists the requests that match `condition`, latest by `timeKey` first. */
 function defineSummaryLister(
@@ -31,7 +51,7 @@ function defineSummaryLister(
   const isAfterCursor = sql`(${time}, ${requests.id}) < (${sql.placeholder("time")}, ${sql.placeholder("id")})`;
   const selectRows = definePreparedQuery(name, (database) =>
     database
-      .select({ request: requests, payment: paymentRecords, rating: ratings })
+      .select({ request: requestFields, payment: paymentFields, rating: storedRatingFields })
       .from(requests)
       .leftJoin(paymentRecords, eq(paymentRecords.requestId, requests.id))
       .leftJoin(ratings, eq(ratings.requestId, requests.id))

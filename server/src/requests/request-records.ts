@@ -5,11 +5,17 @@ import { definePreparedQuery } from "../core/database/prepared-query";
 import { NotFoundError } from "../core/errors";
 import { coverageAreas } from "../coverage/tables";
 import { isOfferOfInvitation } from "../matching/invitations";
-import { type InvitationRow, invitations } from "../matching/tables";
+import type { Price } from "../matching/quotes";
+import { invitations } from "../matching/tables";
+import { offerProfessionalFields } from "../offers/list-offers";
+import type { Offer } from "../offers/schemas";
 import { type OfferRow, offers } from "../offers/tables";
+import { paymentFields } from "../payments/payments";
+import type { Payment } from "../payments/schemas";
 import { paymentRecords } from "../payments/tables";
 import { type ProfessionalProfileRow, professionalProfiles } from "../professionals/tables";
-import { type RatingRow, ratings } from "../ratings/tables";
+import { type StoredRating, storedRatingFields } from "../ratings/save-rating";
+import { ratings } from "../ratings/tables";
 import { isLastPingOfRequest, type LastPing } from "../tracking/location-pings";
 import { locationPings } from "../tracking/tables";
 import { users } from "../users/tables";
@@ -20,18 +26,18 @@ import { type TimelineEntry, timelineOfRequest } from "./timeline";
 const drivers = alias(users, "drivers");
 const professionals = alias(users, "professionals");
 
-/** A request with its related rows. `invitation`, `offer` and `profile` are the hired ones. */
+/** A request with its related rows. `price`, `offer` and `profile` are the hired ones. */
 export interface RequestRecords {
   request: RequestRow;
   driver: { name: string | null; phone: string | null };
   route: TowRouteRow["route"] | null;
-  invitation: InvitationRow | null;
-  offer: OfferRow | null;
-  profile: ProfessionalProfileRow | null;
+  price: Price | null;
+  offer: Pick<OfferRow, "id" | "priceCents" | "acceptsCard" | "acceptsPix"> | null;
+  profile: (Offer["professional"] & Pick<ProfessionalProfileRow, "truckPlate" | "pixKey">) | null;
   professionalPhone: string | null;
   professionalCity: string | null;
-  payment: typeof paymentRecords.$inferSelect | null;
-  rating: RatingRow | null;
+  payment: Payment | null;
+  rating: StoredRating | null;
   /** Null unless the job is active. */
   lastPing: Omit<LastPing, "id"> | null;
   timeline: TimelineEntry[];
@@ -43,13 +49,27 @@ const selectRequestRecords = definePreparedQuery("select_request_records", (data
       request: requests,
       driver: { name: drivers.name, phone: drivers.phone },
       route: towRoutes.route,
-      invitation: invitations,
-      offer: offers,
-      profile: professionalProfiles,
+      price: {
+        priceCents: invitations.priceCents,
+        baseFeeCents: invitations.baseFeeCents,
+        perKmCents: invitations.perKmCents,
+        heavySurchargeCents: invitations.heavySurchargeCents,
+      },
+      offer: {
+        id: offers.id,
+        priceCents: offers.priceCents,
+        acceptsCard: offers.acceptsCard,
+        acceptsPix: offers.acceptsPix,
+      },
+      profile: {
+        ...offerProfessionalFields,
+        truckPlate: professionalProfiles.truckPlate,
+        pixKey: professionalProfiles.pixKey,
+      },
       professionalPhone: professionals.phone,
       professionalCity: coverageAreas.city,
-      payment: paymentRecords,
-      rating: ratings,
+      payment: paymentFields,
+      rating: storedRatingFields,
       lastPing: { position: locationPings.position, at: locationPings.at },
       timeline: timelineOfRequest,
     })

@@ -68,7 +68,6 @@ export async function getDriverView(
     hiredOfferId: offer?.id ?? null,
     professional: profile && {
       ...profile,
-      id: profile.userId,
       phone: getVisiblePhone(records, professionalPhone),
     },
   };
@@ -80,16 +79,16 @@ export async function getJobView(
   requestId: string,
 ): Promise<JobView> {
   const records = await getRequestRecords(context, professionalId, requestId);
-  const { invitation, driver } = records;
-  if (!invitation) throw new NotFoundError("Job", requestId);
+  const { price, driver } = records;
+  if (!price) throw new NotFoundError("Job", requestId);
 
   const view = await buildSharedView(context, records, professionalId);
   const hireIndex = view.timeline.findLastIndex((entry) => entry.status === "hired");
   return {
     ...view,
     timeline: view.timeline.slice(hireIndex),
-    priceCents: invitation.priceCents,
-    priceBreakdown: invitation,
+    priceCents: price.priceCents,
+    priceBreakdown: price,
     driver: { name: driver.name, phone: getVisiblePhone(records, driver.phone) },
   };
 }

@@ -10,7 +10,7 @@ import {
   scheduleSearch,
 } from "../matching/search";
 import { offers } from "../offers/tables";
-import { assertNoActiveRequest, assertUnerased } from "./find-requests";
+import { ActiveRequestError, assertUnerased, findActiveRequest } from "./find-requests";
 import { resolvePickup } from "./itinerary";
 import { lockPartyRequest, lockUnsuspendedUser } from "./locking";
 import type { RequestRow } from "./tables";
@@ -39,7 +39,7 @@ export async function retryRequest(
 
     assertRetryRadius(request, radiusKm);
     assertUnerased(request);
-    await assertNoActiveRequest(transaction, driverId);
+    if (await findActiveRequest(transaction, driverId)) throw new ActiveRequestError(driverId);
     const pickup = await resolvePickup(transaction, request.pickup);
     const nextSearch = buildNextSearch(request, transaction.clock.now());
     const retried = await applyTransition(transaction, request, "retry", {

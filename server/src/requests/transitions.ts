@@ -1,6 +1,5 @@
 import { eq } from "drizzle-orm";
 import type { Role } from "../core/access";
-import { getSingleRow } from "../core/database/client";
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { requestStatusEvent } from "./events";
@@ -52,13 +51,10 @@ export async function applyTransition(
   }
 
   const { database, clock } = transaction;
-  const changedRequest = getSingleRow(
-    await database
-      .update(requests)
-      .set({ ...changes, status, version: request.version + 1, statusChangedAt: clock.now() })
-      .where(eq(requests.id, request.id))
-      .returning(),
-  );
+  const values = { ...changes, status, version: request.version + 1, statusChangedAt: clock.now() };
+  await database.update(requests).set(values).where(eq(requests.id, request.id));
+
+  const changedRequest = { ...request, ...values };
   await recordTransition(transaction, changedRequest, cause);
   return changedRequest;
 }
