@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { and, asc, eq, type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { getSingleRow } from "../core/database/client";
@@ -44,6 +45,12 @@ export async function getVehicle(
   return vehicle;
 }
 
+/** Without a plate, equal attributes can describe two machines. */
+function isSameVehicle(vehicle: VehicleRow, input: VehicleInput): boolean {
+  return input.plate !== null && isDeepStrictEqual(vehicle, { ...vehicle, ...input });
+}
+
+/** Returns the saved vehicle when `input` repeats it, so that a retry creates no duplicate. */
 export async function createVehicle(
   context: AppContext,
   ownerId: string,
@@ -53,7 +60,11 @@ export async function createVehicle(
   return runInTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
     await lockUser(transaction, ownerId);
-    if ((await database.$count(vehicles, eq(vehicles.ownerId, ownerId))) >= MAX_VEHICLE_COUNT) {
+    const savedVehicles = await listVehicles(transaction, ownerId);
+    const duplicate = savedVehicles.find((vehicle) => isSameVehicle(vehicle, input));
+    if (duplicate) return duplicate;
+
+    if (savedVehicles.length >= MAX_VEHICLE_COUNT) {
       throw new ApiError(
         "vehicle_limit_reached",
         `A driver can save at most ${MAX_VEHICLE_COUNT} vehicles`,

@@ -41,9 +41,34 @@ describe("POST /vehicles", () => {
     expect(response).toMatchObject({ status: 201, body: { plate: null } });
   });
 
+  it("returns one vehicle for parallel repeats of a request", async () => {
+    const driver = await createTestDriver();
+
+    const [first, second] = await Promise.all([
+      createTestVehicle(driver),
+      createTestVehicle(driver),
+    ]);
+
+    expect(second.id).toBe(first.id);
+  });
+
+  it("saves two equal machines that have no plate", async () => {
+    const driver = await createTestDriver();
+    const machine = { class: "machine", plate: null };
+    const first = await createTestVehicle(driver, machine);
+
+    const second = await createTestVehicle(driver, machine);
+
+    expect(second.id).not.toBe(first.id);
+  });
+
   it("refuses a vehicle past the limit", async () => {
     const driver = await createTestDriver();
-    await Promise.all(Array.from({ length: MAX_VEHICLE_COUNT }, () => createTestVehicle(driver)));
+    await Promise.all(
+      Array.from({ length: MAX_VEHICLE_COUNT }, (_, index) =>
+        createTestVehicle(driver, { plate: `ABC${1000 + index}` }),
+      ),
+    );
 
     const response = await driver.post("/vehicles", CAR);
 
