@@ -15,7 +15,8 @@ const ENTRY_POINTS = {
 };
 const RELEASE_SCRIPTS = {
   // exec replaces the shell, which would not pass SIGTERM on to the server.
-  start: "exec node main.js",
+  // Without the flag, V8 lets the heap grow to four times its live size between collections.
+  start: "exec node --heap-growing-percent=30 main.js",
   migrate: "node migrate.js",
   "reviewer:create": "node create-reviewer.js",
   "geo:import": "node geo-import.js",

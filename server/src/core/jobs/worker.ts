@@ -9,6 +9,9 @@ import { unlockAbandonedJobs } from "./unlock-abandoned-jobs";
 const POLL_INTERVAL_MS = 500;
 const UNLOCK_INTERVAL_MS = 5000;
 const CONCURRENCY = 8;
+// Fetches jobs in batches. Their outcomes are not batched, because graphile-worker 0.17 shuts down
+// when one such batch fails.
+const LOCAL_QUEUE = { size: 16, ttl: 5000, refetchDelay: { durationMs: 100, threshold: 15 } };
 
 function createTask(context: AppContext, handler: JobHandler): Task {
   const { name } = handler.job;
@@ -60,6 +63,7 @@ export async function startWorker(
     ...createWorkerOptions(context, pool, handlers),
     concurrency: CONCURRENCY,
     pollInterval: POLL_INTERVAL_MS,
+    preset: { worker: { localQueue: LOCAL_QUEUE } },
     parsedCronItems: parseCronItems(
       handlers.flatMap(({ job, schedule }) =>
         schedule ? [{ task: job.name, match: schedule }] : [],
