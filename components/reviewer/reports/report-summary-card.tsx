@@ -1,26 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CATEGORY_ICONS } from "@/components/reports/category-icons";
 import { OutcomePill } from "@/components/reports/report-card";
 import { RecordAge } from "@/components/reviewer/record-age";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
-import type { IconName } from "@/constants/icons";
-import type { ReportCategory, ReportSummary } from "@/lib/api/generated";
+import type { ReportSummary } from "@/lib/api/generated";
 import { formatMoney } from "@/lib/i18n/format";
 import { navigateTo } from "@/lib/navigation/navigation";
 import { formatReportParties } from "@/lib/review/format";
-import type { ColorName } from "@/theme.config";
-
-const CATEGORY_ICONS: Record<ReportCategory, { icon: IconName; color: ColorName }> = {
-  overcharge: { icon: "cash-plus", color: "warning" },
-  no_show: { icon: "clock-alert-outline", color: "info" },
-  damage: { icon: "car-wrench", color: "primaryText" },
-  unsafe_conduct: { icon: "alert-octagon", color: "error" },
-  other: { icon: "message-alert", color: "tertiary" },
-};
 
 export function ReportSummaryCard({ report }: { report: ReportSummary }): ReactElement {
   const { t } = useTranslation();
