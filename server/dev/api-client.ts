@@ -1,4 +1,4 @@
-export interface ApiCall {
+interface ApiCall {
   method: string;
   path: string;
   body?: object;

@@ -115,14 +115,12 @@ export async function insertCompany(
     acceptsCard: company.variant % 4 !== 1,
     pixKey: company.variant % 2 === 0 ? randomUUID() : null,
   });
-  await database
-    .insert(priceRules)
-    .values(
-      SERVICES.map((service) => ({
-        professionalId: userId,
-        service,
-        ...getRates(company, service),
-      })),
-    );
+  await database.insert(priceRules).values(
+    SERVICES.map((service) => ({
+      professionalId: userId,
+      service,
+      ...getRates(company, service),
+    })),
+  );
   await insertDocuments(context, userId, company);
 }

@@ -92,22 +92,18 @@ export async function insertPastJob(
     isInstant: false,
     createdAt,
   });
-  await database
-    .insert(paymentRecords)
-    .values({
-      requestId,
-      professionalId,
-      method,
-      amountCents: price.priceCents,
-      recordedAt: completedAt,
-    });
-  await database
-    .insert(ratings)
-    .values({
-      ...job.rating,
-      requestId,
-      professionalId,
-      authorId: driverId,
-      createdAt: completedAt,
-    });
+  await database.insert(paymentRecords).values({
+    requestId,
+    professionalId,
+    method,
+    amountCents: price.priceCents,
+    recordedAt: completedAt,
+  });
+  await database.insert(ratings).values({
+    ...job.rating,
+    requestId,
+    professionalId,
+    authorId: driverId,
+    createdAt: completedAt,
+  });
 }

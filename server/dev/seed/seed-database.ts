@@ -2,7 +2,7 @@ import type { AppContext } from "../../src/context";
 import { addMilliseconds, DAY_MS } from "../../src/core/clock";
 import { createVehicle } from "../../src/vehicles/vehicles";
 import { ensureUser, insertCompany } from "./accounts";
-import { APPLICANT_COMPANIES, type Company, SIMULATED_COMPANIES, TEST_COMPANY } from "./companies";
+import { APPLICANT_COMPANIES, SIMULATED_COMPANIES, TEST_COMPANY } from "./companies";
 import { getCyclicItem } from "./get-cyclic-item";
 import { insertJobHistory, type JobHistory } from "./job-history";
 import { PAST_DRIVERS, type SampleDriver, TEST_DRIVER, TEST_REVIEWER } from "./people";

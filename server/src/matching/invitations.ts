@@ -1,6 +1,6 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
-import { definePreparedQuery } from "../core/database/prepared-query";
+import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { NotFoundError } from "../core/errors";
 import { type OfferRow, offers } from "../offers/tables";
@@ -67,6 +67,25 @@ export function listCurrentInvitations(
   { id: requestId, searchNumber }: RequestRow,
 ): Promise<Pick<InvitationRow, "professionalId" | "status">[]> {
   return selectSearchInvitations(database, { requestId, searchNumber });
+}
+
+const insertInvitations = definePreparedQuery("insert_invitations", (database) =>
+  database.insert(invitations).select(selectJsonRows(invitations)),
+);
+
+/** Each row replaces its professional's invitation from an earlier search. */
+export async function saveInvitations(
+  { database }: TransactionContext,
+  request: RequestRow,
+  rows: InvitationRow[],
+): Promise<void> {
+  if (request.searchNumber > 1) {
+    const ids = rows.map((row) => row.professionalId);
+    await database
+      .delete(invitations)
+      .where(and(eq(invitations.requestId, request.id), inArray(invitations.professionalId, ids)));
+  }
+  await insertInvitations(database, { rows: JSON.stringify(rows) });
 }
 
 export async function setInvitationStatus(

@@ -1,4 +1,3 @@
-import { and, eq, inArray } from "drizzle-orm";
 import { addMilliseconds, SECOND_MS } from "../core/clock";
 import type { TransactionContext } from "../core/database/transaction";
 import { openOffers } from "../offers/open-offers";
@@ -9,9 +8,11 @@ import type { RequestRow, TowRouteRow } from "../requests/tables";
 import { listAvailableProfessionals } from "./availability";
 import { requestIncomingEvent, searchProgressEvent } from "./events";
 import { buildIncomingRequest } from "./incoming-requests";
+import { saveInvitations } from "./invitations";
 import type { Price } from "./quotes";
 import type { IncomingRequest } from "./schemas";
-import { type InvitationRow, invitations } from "./tables";
+import { limitToSearchDeadline } from "./search";
+import type { InvitationRow } from "./tables";
 
 const INVITATION_TIMEOUT_MS = 60 * SECOND_MS;
 
@@ -50,23 +51,8 @@ function buildInvitation(
     status,
     distanceKm,
     notifiedAt,
-    expiresAt: countdownEnd < request.searchExpiresAt ? countdownEnd : request.searchExpiresAt,
+    expiresAt: limitToSearchDeadline(request, countdownEnd),
   };
-}
-
-/** Each row replaces its professional's invitation from an earlier search. */
-async function saveInvitations(
-  { database }: TransactionContext,
-  request: RequestRow,
-  rows: InvitationRow[],
-): Promise<void> {
-  if (request.searchNumber > 1) {
-    const ids = rows.map((row) => row.professionalId);
-    await database
-      .delete(invitations)
-      .where(and(eq(invitations.requestId, request.id), inArray(invitations.professionalId, ids)));
-  }
-  await database.insert(invitations).values(rows);
 }
 
 async function notifyProfessionals(

@@ -5,7 +5,7 @@ import { assertUnerased, type UnerasedRequest } from "../requests/find-requests"
 import { lockRequest } from "../requests/locking";
 import { type RequestRow, type TowRouteRow, towRoutes } from "../requests/tables";
 import { MAX_INVITATIONS_PER_SEARCH, selectCandidates } from "./candidates";
-import { type InvitationWithOffer, listCurrentInvitations, listInvitations } from "./invitations";
+import { type InvitationWithOffer, isRefused, listInvitations } from "./invitations";
 import { inviteProfessionals, type Match } from "./invite-professionals";
 import type { Candidate } from "./nearest-professionals";
 import { calculatePrice, qualifiesForInstantQuote } from "./quotes";
@@ -46,13 +46,21 @@ async function buildMatches(
   });
 }
 
+function countNotified({ searchNumber }: RequestRow, history: InvitationWithOffer[]): number {
+  return history.filter(({ invitation }) => invitation.searchNumber === searchNumber).length;
+}
+
+function hasRefused(professionalId: string, history: InvitationWithOffer[]): boolean {
+  return history.some(
+    ({ invitation }) => invitation.professionalId === professionalId && isRefused(invitation),
+  );
+}
+
 /** Notifies eligible professionals until the current search of `request` has reached its limit. */
 export async function matchRequest(context: AppContext, request: RequestRow): Promise<void> {
   assertUnerased(request);
   const history = await listInvitations(context, request.id);
-  const notifiedCount = history.filter(
-    ({ invitation }) => invitation.searchNumber === request.searchNumber,
-  ).length;
+  const notifiedCount = countNotified(request, history);
   const limit = MAX_INVITATIONS_PER_SEARCH - notifiedCount;
   const candidates = await selectCandidates(context, request, history, limit);
   if (candidates.length === 0) return;
@@ -62,13 +70,16 @@ export async function matchRequest(context: AppContext, request: RequestRow): Pr
     buildMatches(context, request, history, candidates),
   ]);
 
-  // Routing ran without a lock, so a transition or another match may have committed meanwhile.
+  // Routing ran without a lock, so a transition, a refusal or another match may have committed.
   await runInTransaction(context, async (transaction) => {
     const { version } = await lockRequest(transaction, request.id);
-    const currentInvitations = await listCurrentInvitations(transaction, request);
-    const isUnchanged = version === request.version && currentInvitations.length === notifiedCount;
-    if (isUnchanged && isSearchOpen(request, transaction.clock.now())) {
-      await inviteProfessionals(transaction, { request, towRoute }, matches);
-    }
+    if (version !== request.version || !isSearchOpen(request, transaction.clock.now())) return;
+    const currentHistory = await listInvitations(transaction, request.id);
+    if (countNotified(request, currentHistory) !== notifiedCount) return;
+
+    const remainingMatches = matches.filter(
+      ({ profile }) => !hasRefused(profile.userId, currentHistory),
+    );
+    await inviteProfessionals(transaction, { request, towRoute }, remainingMatches);
   });
 }

@@ -1,7 +1,7 @@
 import { and, eq, lte } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { addMilliseconds } from "../core/clock";
-import { runInTransaction, type TransactionContext } from "../core/database/transaction";
+import { runInTransaction } from "../core/database/transaction";
 import { defineJobHandler, enqueueJob } from "../core/jobs/define-job";
 import { enqueuePush } from "../push/enqueue-push";
 import { getRequest } from "../requests/find-requests";
@@ -10,22 +10,25 @@ import { requests } from "../requests/tables";
 import { applyTransition } from "../requests/transitions";
 import { matchRequest } from "./match-request";
 import {
+  advanceSearchJob,
   endSearch,
   expireSearchesJob,
   isSearchOpen,
+  limitToSearchDeadline,
   REMATCH_INTERVAL_MS,
-  rematchJob,
 } from "./search";
 
-async function expireSearch(transaction: TransactionContext, requestId: string): Promise<void> {
-  const request = await lockRequest(transaction, requestId);
-  if (request.status !== "searching" || request.searchExpiresAt > transaction.clock.now()) return;
+function expireSearch(context: AppContext, requestId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const request = await lockRequest(transaction, requestId);
+    if (request.status !== "searching" || request.searchExpiresAt > transaction.clock.now()) return;
 
-  await endSearch(transaction, await applyTransition(transaction, request, "expire"));
-  await enqueuePush(transaction, [request.driverId], {
-    kind: "status_changed",
-    requestId,
-    status: "expired",
+    await endSearch(transaction, await applyTransition(transaction, request, "expire"));
+    await enqueuePush(transaction, [request.driverId], {
+      kind: "status_changed",
+      requestId,
+      status: "expired",
+    });
   });
 }
 
@@ -37,7 +40,7 @@ async function expireOverdueSearches(context: AppContext): Promise<void> {
       and(eq(requests.status, "searching"), lte(requests.searchExpiresAt, context.clock.now())),
     );
   for (const { id } of overdueRequests) {
-    await runInTransaction(context, (transaction) => expireSearch(transaction, id));
+    await expireSearch(context, id);
   }
 }
 
@@ -46,14 +49,22 @@ export const expireSearchesHandler = defineJobHandler({
   handle: expireOverdueSearches,
 });
 
-export const rematchHandler = defineJobHandler({
-  job: rematchJob,
+export const advanceSearchHandler = defineJobHandler({
+  job: advanceSearchJob,
   async handle(context, payload) {
     const request = await getRequest(context, payload.requestId);
+    if (request.status !== "searching" || request.searchNumber !== payload.searchNumber) return;
+
     const now = context.clock.now();
-    if (request.searchNumber !== payload.searchNumber || !isSearchOpen(request, now)) return;
+    if (!isSearchOpen(request, now)) return expireSearch(context, request.id);
 
     await matchRequest(context, request);
-    await enqueueJob(context, rematchJob, payload, addMilliseconds(now, REMATCH_INTERVAL_MS));
+    const nextMatchTime = addMilliseconds(now, REMATCH_INTERVAL_MS);
+    await enqueueJob(
+      context,
+      advanceSearchJob,
+      payload,
+      limitToSearchDeadline(request, nextMatchTime),
+    );
   },
 });

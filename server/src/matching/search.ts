@@ -13,15 +13,15 @@ export const SEARCH_TIMEOUT_MS = 3 * MINUTE_MS;
 export const REMATCH_INTERVAL_MS = 10 * SECOND_MS;
 export const SEARCH_RADII_KM = [30, 60, 100] as const;
 
-/** A job that a killed instance was running stays locked for a while, so a second one follows it. */
-const EXPIRY_JOB_DELAYS_MS = [0, 10 * SECOND_MS];
+const BACKUP_EXPIRY_DELAY_MS = 10 * SECOND_MS;
 
-export const rematchJob = {
-  name: "rematch_request",
+/** Matches again and enqueues itself until the deadline, where it expires the search. */
+export const advanceSearchJob = {
+  name: "advance_search",
   payload: z.object({ requestId: z.uuid(), searchNumber: z.int() }),
 };
 
-/** Expires every overdue search, so that any run also does the work of a lost one. */
+/** The backup for a job that stays locked by a killed instance. It expires every overdue search. */
 export const expireSearchesJob = { name: "expire_searches", payload: z.object({}) };
 
 export function getNextSearchRadiusKm(radiusKm: number): number | null {
@@ -39,6 +39,10 @@ export function buildNextSearch(
   return { searchNumber: request.searchNumber + 1, searchExpiresAt: calculateSearchDeadline(now) };
 }
 
+export function limitToSearchDeadline({ searchExpiresAt }: RequestRow, time: Date): Date {
+  return time < searchExpiresAt ? time : searchExpiresAt;
+}
+
 /** A search is over at its deadline, even when the expiry job runs late. */
 export function isSearchOpen(request: RequestRow, now: Date): boolean {
   return request.status === "searching" && request.searchExpiresAt > now;
@@ -51,10 +55,9 @@ export async function scheduleSearch(
   firstMatchDelayMs: number,
 ): Promise<void> {
   const firstMatchTime = addMilliseconds(transaction.clock.now(), firstMatchDelayMs);
-  await enqueueJob(transaction, rematchJob, { requestId, searchNumber }, firstMatchTime);
-  for (const delayMs of EXPIRY_JOB_DELAYS_MS) {
-    await enqueueJob(transaction, expireSearchesJob, {}, addMilliseconds(searchExpiresAt, delayMs));
-  }
+  const backupTime = addMilliseconds(searchExpiresAt, BACKUP_EXPIRY_DELAY_MS);
+  await enqueueJob(transaction, advanceSearchJob, { requestId, searchNumber }, firstMatchTime);
+  await enqueueJob(transaction, expireSearchesJob, {}, backupTime);
 }
 
 /**

@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { sql } from "drizzle-orm";
+import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { calculateEtaMinutes } from "../matching/quotes";
 import type { InvitationRow } from "../matching/tables";
@@ -16,14 +18,26 @@ interface OfferDraft {
 }
 
 /** A closed offer reopens with a new ETA and keeps its id and price. */
-function upsertOffers(
+const upsertOffers = definePreparedQuery("upsert_offers", (database) =>
+  database
+    .insert(offers)
+    .select(selectJsonRows(offers))
+    .onConflictDoUpdate({
+      target: [offers.requestId, offers.professionalId],
+      set: { status: "open", distanceKm: sql`excluded.distance_km`, etaMin: sql`excluded.eta_min` },
+    })
+    .returning(),
+);
+
+function saveOffers(
   { database, clock }: TransactionContext,
   drafts: OfferDraft[],
 ): Promise<OfferRow[]> {
-  const values = drafts.map(({ invitation, profile, isInstant }) => ({
+  const rows = drafts.map(({ invitation, profile, isInstant }): OfferRow => ({
+    id: randomUUID(),
     requestId: invitation.requestId,
     professionalId: invitation.professionalId,
-    status: "open" as const,
+    status: "open",
     priceCents: invitation.priceCents,
     distanceKm: invitation.distanceKm,
     etaMin: calculateEtaMinutes(invitation.distanceKm),
@@ -32,14 +46,7 @@ function upsertOffers(
     isInstant,
     createdAt: clock.now(),
   }));
-  return database
-    .insert(offers)
-    .values(values)
-    .onConflictDoUpdate({
-      target: [offers.requestId, offers.professionalId],
-      set: { status: "open", distanceKm: sql`excluded.distance_km`, etaMin: sql`excluded.eta_min` },
-    })
-    .returning();
+  return upsertOffers(database, { rows: JSON.stringify(rows) });
 }
 
 /** Opens an offer for each draft and tells the driver. The caller locks the professionals. */
@@ -49,7 +56,7 @@ export async function openOffers(
   drafts: OfferDraft[],
 ): Promise<OfferRow[]> {
   if (drafts.length === 0) return [];
-  const rows = await upsertOffers(transaction, drafts);
+  const rows = await saveOffers(transaction, drafts);
 
   const allOffers = await listOpenOffers(transaction, request.id);
   const newOffers = allOffers.filter((offer) => rows.some((row) => row.id === offer.id));

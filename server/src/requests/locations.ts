@@ -15,7 +15,7 @@ export const requestLocationSchema = z
   .object({ ...approximateLocationSchema.shape, address: z.string() })
   .meta({ id: "RequestLocation" });
 
-export type ApproximateLocation = z.infer<typeof approximateLocationSchema>;
+type ApproximateLocation = z.infer<typeof approximateLocationSchema>;
 export type RequestLocation = z.infer<typeof requestLocationSchema>;
 
 function getCellCenter(degrees: number, cellDegrees: number): number {

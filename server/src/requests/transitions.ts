@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 import type { Role } from "../core/access";
+import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { requestStatusEvent } from "./events";
@@ -18,6 +19,10 @@ interface TransitionCause {
   reason?: string;
 }
 
+const insertTransitions = definePreparedQuery("insert_request_transitions", (database) =>
+  database.insert(requestTransitions).select(selectJsonRows(requestTransitions)),
+);
+
 /** Adds the current status of `request` to its timeline and tells the parties. */
 export async function recordTransition(
   { database, realtime }: TransactionContext,
@@ -25,13 +30,14 @@ export async function recordTransition(
   { actor, reason }: TransitionCause,
 ): Promise<void> {
   const change = { requestId: request.id, status: request.status, version: request.version };
-  await database.insert(requestTransitions).values({
+  const row: typeof requestTransitions.$inferInsert = {
     ...change,
     actorRole: actor?.role ?? "system",
     actorId: actor?.userId,
     reason,
     at: request.statusChangedAt,
-  });
+  };
+  await insertTransitions(database, { rows: JSON.stringify([row]) });
   realtime.emit(listPartyIds(request), requestStatusEvent, change);
 }
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { MINUTE_MS, SECOND_MS } from "../../src/core/clock";
 import { priceRules } from "../../src/professionals/tables";
 import { moveNorthByRoad, SAO_PAULO } from "../support/locations";
@@ -132,6 +132,20 @@ describe("the other offers after a professional cancels", () => {
     await changeState(job);
 
     await postCancelJob(job);
+
+    expect(await listOffers(job.driver, job.request.id)).toEqual([]);
+  });
+
+  it("stay closed when their professional withdraws during routing", async () => {
+    const job = await createJobWithClosedOffer();
+    vi.spyOn(server.routeCalculator, "calculateApproachDistancesKm").mockImplementation(
+      async () => {
+        await job.otherProfessional.post(`/incoming-requests/${job.request.id}/decline`);
+        return [5];
+      },
+    );
+
+    await postCancelJob(job).expect(204);
 
     expect(await listOffers(job.driver, job.request.id)).toEqual([]);
   });

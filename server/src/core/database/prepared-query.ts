@@ -1,3 +1,4 @@
+import { getTableColumns, type SQL, sql, type Table } from "drizzle-orm";
 import type { Database } from "./client";
 
 type PlaceholderValues = Record<string, unknown>;
@@ -28,4 +29,12 @@ export function definePreparedQuery<Result>(
     queryBySession.set(session, query);
     return query.execute(values);
   };
+}
+
+/** The source of a prepared INSERT: the placeholder `rows` is a JSON array of complete `table` rows. */
+export function selectJsonRows(table: Table): SQL {
+  const definitions = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  return sql`select * from json_to_recordset(${sql.placeholder("rows")}) as input(${sql.join(definitions, sql`, `)})`;
 }
