@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import type { RequestLocation } from "@/lib/api/generated";
 
 interface RouteStop {
   title: string;
@@ -48,5 +49,27 @@ export function RouteSummary({
         </View>
       )}
     </View>
+  );
+}
+
+interface AddressSummaryProps {
+  pickup: RequestLocation;
+  dropoff?: RequestLocation | null;
+  /** Shown after the area of the drop-off. */
+  distanceLabel?: string;
+}
+
+/** A RouteSummary of exact addresses. */
+export function AddressSummary({
+  pickup,
+  dropoff,
+  distanceLabel,
+}: AddressSummaryProps): ReactElement {
+  const dropoffSubtitle = [dropoff?.area, distanceLabel].filter(Boolean).join(" · ");
+  return (
+    <RouteSummary
+      pickup={{ title: pickup.address, subtitle: pickup.area }}
+      dropoff={dropoff && { title: dropoff.address, subtitle: dropoffSubtitle }}
+    />
   );
 }

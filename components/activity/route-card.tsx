@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RouteMap, type RouteMapMarker } from "@/components/map/route-map";
-import { RouteSummary } from "@/components/route-summary";
+import { AddressSummary } from "@/components/route-summary";
 import { Card } from "@/components/ui/card";
 import type { Job, RoadRoute } from "@/lib/api/generated";
 import { formatDistance } from "@/lib/i18n/format";
@@ -18,8 +18,10 @@ export function RouteCard({ request }: { request: Itinerary }): ReactElement | n
 
   const markers: RouteMapMarker[] = [{ kind: "pickup", coordinates: pickup }];
   if (dropoff) markers.push({ kind: "dropoff", coordinates: dropoff });
-  const distance =
-    route?.distanceKm !== undefined && formatDistance(route.distanceKm, route.isEstimated);
+  const distanceLabel =
+    route?.distanceKm === undefined
+      ? undefined
+      : formatDistance(route.distanceKm, route.isEstimated);
   return (
     <Card className="gap-4 overflow-hidden">
       <View aria-hidden className="-mx-4 -mt-4 h-48">
@@ -30,15 +32,7 @@ export function RouteCard({ request }: { request: Itinerary }): ReactElement | n
           isInteractive={false}
         />
       </View>
-      <RouteSummary
-        pickup={{ title: pickup.address, subtitle: pickup.area }}
-        dropoff={
-          dropoff && {
-            title: dropoff.address,
-            subtitle: [dropoff.area, distance].filter(Boolean).join(" · "),
-          }
-        }
-      />
+      <AddressSummary pickup={pickup} dropoff={dropoff} distanceLabel={distanceLabel} />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RouteSummary } from "@/components/route-summary";
+import { AddressSummary } from "@/components/route-summary";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { SERVICE_ICONS } from "@/constants/icons";
@@ -15,7 +15,7 @@ interface RequestOverviewProps {
   pickup: RequestLocation;
   dropoff?: RequestLocation | null;
   route: RoadRoute | null | undefined;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 export function RequestOverview({
@@ -45,10 +45,7 @@ export function RequestOverview({
         </View>
       </View>
       <View className="h-px bg-outline" />
-      <RouteSummary
-        pickup={{ title: pickup.address, subtitle: pickup.area }}
-        dropoff={dropoff && { title: dropoff.address, subtitle: dropoff.area }}
-      />
+      <AddressSummary pickup={pickup} dropoff={dropoff} />
     </>
   );
 }
