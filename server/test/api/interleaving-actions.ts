@@ -1,5 +1,5 @@
 import type { Response } from "supertest";
-import { expireSearchesHandler, rematchHandler } from "../../src/matching/search-jobs";
+import { expireSearchesHandler, advanceSearchHandler } from "../../src/matching/search-jobs";
 import { getRequest } from "../../src/requests/find-requests";
 import { JOB_STAGES } from "../../src/requests/input-schemas";
 import type { TestProfessional } from "../support/professionals";
@@ -58,7 +58,7 @@ export const ACTIONS = {
   },
   async rematch({ driver: { requestId } }) {
     const { searchNumber } = await getRequest(server.context, requestId);
-    await rematchHandler.handle(server.context, { requestId, searchNumber });
+    await advanceSearchHandler.handle(server.context, { requestId, searchNumber });
   },
   ping: ({ professional }) => professional.post("/me/pings", professional.position),
   goOffline: ({ professional }) => professional.put("/me/presence", { isOnline: false }),

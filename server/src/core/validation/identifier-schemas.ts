@@ -7,7 +7,7 @@ const CPF_LENGTH = 11;
 const ALPHANUMERIC = /^[A-Z\d]+$/;
 
 /** Removes spaces, punctuation and the invisible direction marks that pasted text carries. */
-export function normalizeIdentifier(text: string): string {
+function normalizeIdentifier(text: string): string {
   return text
     .normalize("NFKC")
     .replace(/[\s./\p{Pd}\p{Cf}]/gu, "")
