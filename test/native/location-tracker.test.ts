@@ -23,7 +23,7 @@ const FIX: Location.LocationObject = {
     altitude: null,
     altitudeAccuracy: null,
     heading: null,
-    speed: null,
+    speed: 0,
   },
 };
 
@@ -44,7 +44,8 @@ function executeTask(body: Omit<TaskManagerTaskBody, "executionInfo">) {
   return executor?.({ ...body, executionInfo: { eventId: "event-id", taskName } });
 }
 
-const deliverFix = () => executeTask({ data: { locations: [FIX] }, error: null });
+const createFixAtSpeed = (speed: number | null) => ({ ...FIX, coords: { ...FIX.coords, speed } });
+const deliverFix = (fix = FIX) => executeTask({ data: { locations: [fix] }, error: null });
 const deliverError = () =>
   executeTask({ data: null, error: { code: 0, message: "Location unknown" } });
 
@@ -132,14 +133,45 @@ describe("reports", () => {
 
     expect(onPosition).toHaveBeenCalledTimes(2);
   });
+});
 
-  it("repeat the last fix while none arrives", async () => {
+describe("an interval with no fix", () => {
+  it("repeats a stationary fix", async () => {
     await startTracker();
     await deliverFix();
 
     await jest.advanceTimersByTimeAsync(2 * FALLBACK_DELAY_MS);
 
     expect(onPosition).toHaveBeenCalledTimes(3);
+  });
+
+  it.each([20, -1, null])("does not repeat a fix whose speed is %p", async (speed) => {
+    await startTracker();
+    await deliverFix(createFixAtSpeed(speed));
+
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(onPosition).toHaveBeenCalledTimes(1);
+  });
+
+  it("is an error when the system has only the cached fix of a moving device", async () => {
+    await startTracker();
+    await deliverFix(createFixAtSpeed(20));
+    location.getCurrentPositionAsync.mockResolvedValue(createFixAtSpeed(20));
+
+    await jest.advanceTimersByTimeAsync(FALLBACK_DELAY_MS);
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it("reports a new single fix when the speed is unknown", async () => {
+    await startTracker();
+    await deliverFix(createFixAtSpeed(-1));
+    location.getCurrentPositionAsync.mockResolvedValue({ ...FIX, timestamp: FALLBACK_DELAY_MS });
+
+    await jest.advanceTimersByTimeAsync(FALLBACK_DELAY_MS);
+
+    expect(onPosition).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -17,6 +17,8 @@ import {
 const TASK_NAME = "location-tracking";
 // Android delivers a fix slightly before or after each interval.
 const FIX_JITTER_MS = SECOND_MS;
+// GPS noise gives a parked truck a small speed.
+const MAX_STATIONARY_SPEED_METERS_PER_SECOND = 1;
 
 interface TrackingSession extends TrackingOptions {
   /** The latest fix from the task. It is undefined before the first one and after an error. */
@@ -55,13 +57,26 @@ async function reportFix(session: TrackingSession, { coords }: LocationObject): 
   await session.onPosition({ lat: coords.latitude, lng: coords.longitude });
 }
 
+/** iOS reports an unknown speed as a negative one. */
+function isStationary({ coords: { speed } }: LocationObject): boolean {
+  return speed !== null && speed >= 0 && speed <= MAX_STATIONARY_SPEED_METERS_PER_SECOND;
+}
+
+/** Repeats only a stationary fix: a truck that was moving, as into a tunnel, is no longer there. */
 async function getFallbackFix(session: TrackingSession): Promise<LocationObject | undefined> {
-  if (session.lastFix) {
+  const { lastFix } = session;
+  if (lastFix && isStationary(lastFix)) {
     // Android reports no error when location services are turned off.
-    return (await hasServicesEnabledAsync()) ? session.lastFix : undefined;
+    return (await hasServicesEnabledAsync()) ? lastFix : undefined;
   }
-  await startUpdates(session);
-  return getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false });
+  if (!lastFix) await startUpdates(session);
+
+  const fix = await getCurrentPositionAsync({
+    accuracy: Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  });
+  // With no signal, the system can answer with its cached fix.
+  return fix.timestamp === lastFix?.timestamp ? undefined : fix;
 }
 
 /** Covers an interval with no fix: iOS may deliver none while parked, or the updates have failed. */
