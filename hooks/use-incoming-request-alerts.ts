@@ -3,11 +3,21 @@ import { useTranslation } from "react-i18next";
 import type { IncomingRequest } from "@/lib/api/generated";
 import { formatMoney } from "@/lib/i18n/format";
 import { getInvitationKey } from "@/lib/jobs/incoming-requests";
-import { navigateTo, navigationRef } from "@/lib/navigation/navigation";
+import {
+  navigateTo,
+  navigationRef,
+  resetHistory,
+  type RouteName,
+} from "@/lib/navigation/navigation";
+import { useCurrentJobQuery } from "./use-current-job";
 import { useIncomingRequestsQuery } from "./use-incoming-requests";
 import { useRealtimeEvent } from "./use-realtime";
 import { useServices } from "./use-runtime";
 import { useToast } from "./use-toast";
+
+function isScreenOpen(name: RouteName): boolean {
+  return navigationRef.getCurrentRoute()?.name === name;
+}
 
 /** Sounds once for each new request and instant quote, whether an event or a poll brought it. */
 export function useIncomingRequestAlerts(): void {
@@ -15,13 +25,19 @@ export function useIncomingRequestAlerts(): void {
   const { feedback } = useServices();
   const showToast = useToast();
   const { data: requests } = useIncomingRequestsQuery();
+  const { data: job } = useCurrentJobQuery();
   const presentedKeys = useRef(new Set<string>());
-  const isRequestOpen = (): boolean => navigationRef.getCurrentRoute()?.name === "IncomingRequest";
+
+  function openRequest(requestId: string): void {
+    // Back must not return to a completed job. A cancellation stays, since it may be unread.
+    if (isScreenOpen("ActiveJob") && job?.status !== "cancelled") resetHistory({ name: "Jobs" });
+    navigateTo({ name: "IncomingRequest", params: { requestId } });
+  }
 
   const presentRequest = useEffectEvent(({ requestId, offer }: IncomingRequest) => {
     if (!offer) {
       feedback.playAlert();
-      if (!isRequestOpen()) navigateTo({ name: "IncomingRequest", params: { requestId } });
+      if (!isScreenOpen("IncomingRequest")) openRequest(requestId);
     } else if (offer.isInstant) {
       feedback.playAlert();
       showToast(t("jobs.offer.instantSent", { price: formatMoney(offer.priceCents) }));
@@ -38,6 +54,7 @@ export function useIncomingRequestAlerts(): void {
 
   useRealtimeEvent("request:taken", ({ requestId }) => {
     const hadOffer = requests?.some((request) => request.requestId === requestId && request.offer);
-    if (hadOffer && !isRequestOpen()) showToast(t("jobs.incoming.closed.notChosen"));
+    if (hadOffer && !isScreenOpen("IncomingRequest"))
+      showToast(t("jobs.incoming.closed.notChosen"));
   });
 }

@@ -34,9 +34,11 @@ export function useIncomingRequestSync(): void {
     ({ requestId }) => void removeIncomingRequest(queryClient, requestId),
   );
 
+  // It follows the list too, since the response to Accept can arrive after the hire.
+  const needsClearing = !isMatchable && requests?.length !== 0;
   useEffect(() => {
-    if (!isMatchable) void clearIncomingRequests(queryClient);
-  }, [queryClient, isMatchable]);
+    if (needsClearing) void clearIncomingRequests(queryClient);
+  }, [queryClient, needsClearing]);
 
   // The server sends no event at the end of a countdown.
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,6 +16,7 @@ import { goBack } from "@/lib/navigation/navigation";
 
 export function IncomingRequestScreen({ requestId }: ScreenProps<"IncomingRequest">): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const requestsQuery = useIncomingRequestsQuery();
   const { request, isClosed, nextRequests, displayRequest } = useDisplayedRequest(
     requestsQuery.data ?? [],
@@ -23,7 +25,13 @@ export function IncomingRequestScreen({ requestId }: ScreenProps<"IncomingReques
   if (!request) return <UnavailableJobView kind="incoming" query={requestsQuery} />;
 
   const nextRequest = nextRequests.at(0);
-  const leaveRequest = (): void => (nextRequest ? displayRequest(nextRequest) : goBack());
+
+  function leaveRequest(): void {
+    // The response to Decline can arrive after a hire or Back has opened another screen.
+    if (!navigation.isFocused()) return;
+    if (nextRequest) displayRequest(nextRequest);
+    else goBack();
+  }
 
   return (
     <MapScreen

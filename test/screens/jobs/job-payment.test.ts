@@ -2,7 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { PixQrCode } from "@/components/jobs/pix-qr-code";
 import { REQUEST_ID } from "@/test/fixtures/activity";
 import { createEarnings, EARNINGS } from "@/test/fixtures/earnings";
-import { createJob, PIX_PAYLOAD } from "@/test/fixtures/jobs";
+import {
+  createJob,
+  createOnlineStubs,
+  INCOMING_TIRE_CHANGE,
+  PIX_PAYLOAD,
+} from "@/test/fixtures/jobs";
 import { press } from "@/test/support/actions";
 import { pressAndroidBack } from "@/test/support/render-app";
 import { completeJob, pressAfterTapLock, renderJob } from "@/test/support/render-job";
@@ -106,6 +111,16 @@ describe("completion", () => {
     await pressAfterTapLock("Back to jobs");
 
     expect(screen.getByText("R$860")).toBeOnTheScreen();
+  });
+
+  it("is not shown again after the next request is declined", async () => {
+    const { emit } = await renderJob(JOB, { api: createOnlineStubs() });
+    await completeJob("Cash");
+    await emit("request:incoming", INCOMING_TIRE_CHANGE);
+
+    await pressAfterTapLock("Decline");
+
+    expect(screen.getByRole("heading", { name: "Today" })).toBeOnTheScreen();
   });
 
   it("is not entered again by Android Back", async () => {
