@@ -10,7 +10,7 @@ import { useHasLostGpsFix } from "@/hooks/use-location-sharing";
 import { useIsAvailable } from "@/hooks/use-presence";
 import { AvailabilityCard, type AvailabilityState } from "./availability-card";
 
-export function OnlineToggle(): ReactElement {
+export function OnlineToggle({ hasPrices }: { hasPrices: boolean }): ReactElement {
   const { t } = useTranslation();
   const toggle = useAvailabilityToggle();
   const isAvailable = useIsAvailable();
@@ -23,7 +23,8 @@ export function OnlineToggle(): ReactElement {
     if (!isAvailable) return "off";
     if (activeJob) return "onJob";
     const lacksAccess = access !== undefined && access !== "granted";
-    return !isOnline || lacksAccess || hasLostGpsFix ? "unreachable" : "receiving";
+    const isMatchable = hasPrices && isOnline && !lacksAccess && !hasLostGpsFix;
+    return isMatchable ? "receiving" : "unreachable";
   }
 
   return (

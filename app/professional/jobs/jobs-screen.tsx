@@ -14,6 +14,7 @@ import { TabHeader } from "@/components/ui/header";
 import { QueryView } from "@/components/ui/query-view";
 import { Screen } from "@/components/ui/screen";
 import { ListSkeleton } from "@/components/ui/skeleton";
+import { useIsAvailable } from "@/hooks/use-presence";
 import { useProfessionalProfileQuery } from "@/hooks/use-professional-profile";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useCurrentUser } from "@/hooks/use-session";
@@ -30,17 +31,20 @@ function DashboardSkeleton(): ReactElement {
 }
 
 function Dashboard({ profile }: { profile: ProfessionalProfile | null }): ReactElement {
+  const isAvailable = useIsAvailable();
   if (!profile || !isReadyToWork(profile)) {
     return (
       <>
         {profile?.status === "pending" && <UnderReviewToggle />}
+        {/* Removing the last price leaves the professional online, and sharing their location. */}
+        {profile?.status === "approved" && isAvailable && <OnlineToggle hasPrices={false} />}
         <ApplicationStatusView profile={profile} />
       </>
     );
   }
   return (
     <>
-      <OnlineToggle />
+      <OnlineToggle hasPrices />
       <IncomingRequestCards />
       <NotificationNotice />
       <TodaySummary ratingAverage={profile.ratingAverage} />

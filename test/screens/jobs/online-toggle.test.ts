@@ -150,6 +150,16 @@ describe("going offline", () => {
     expect(getToggle()).not.toBeChecked();
   });
 
+  it("is possible after the last price is removed", async () => {
+    const { device } = await renderProfessional({
+      api: { ...createOnlineStubs(), ...createProfileStubs({ prices: [] }) },
+    });
+
+    await pressToggle();
+
+    expect(device.isTrackingLocation).toBe(false);
+  });
+
   it("is part of signing out", async () => {
     const { api } = await renderProfessional({
       api: { ...createOnlineStubs(), "DELETE /auth/session": null },
