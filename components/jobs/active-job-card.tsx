@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useActiveJob } from "@/hooks/use-current-job";
+import { getDestination } from "@/lib/jobs/destination";
 import { navigateTo } from "@/lib/navigation/navigation";
 import { ServiceSummary } from "./service-summary";
 
@@ -24,7 +25,7 @@ export function ActiveJobCard(): ReactElement | null {
       </View>
       <ServiceSummary
         request={job}
-        location={job.pickup?.address}
+        location={getDestination(job)?.address}
         trailing={<Icon name="chevron-right" color="onSurfaceVariant" />}
       />
     </Card>

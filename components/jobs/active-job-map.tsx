@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { RouteMap, type RouteMapMarker } from "@/components/map/route-map";
 import { useTrackedPosition } from "@/hooks/use-location-sharing";
 import type { Job, RoadRoute } from "@/lib/api/generated";
-import { getDestination, isTowingToDropoff } from "@/lib/jobs/directions";
+import { getDestination, isTowingToDropoff } from "@/lib/jobs/destination";
 
 // `tracking` follows the server's status, which is behind while status changes are queued.
 function getRoute(job: Job): RoadRoute | null | undefined {

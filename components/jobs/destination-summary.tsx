@@ -6,13 +6,15 @@ import { Text } from "@/components/ui/text";
 import { SERVICE_ICONS } from "@/constants/icons";
 import type { Job } from "@/lib/api/generated";
 import { formatMoney } from "@/lib/i18n/format";
-import { getDestination, isTowingToDropoff } from "@/lib/jobs/directions";
+import { getDestination, isTowingToDropoff } from "@/lib/jobs/destination";
 import { VehicleConditionPill } from "./vehicle-condition-pill";
 
 /** Where the professional is heading, with the service, the price and the driver's notes. */
 export function DestinationSummary({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const destination = getDestination(job);
+  // The notes describe the pick-up.
+  const notes = isTowingToDropoff(job) ? null : job.notes;
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-3">
@@ -32,7 +34,7 @@ export function DestinationSummary({ job }: { job: Job }): ReactElement {
         {destination?.address}
       </Text>
       <Text variant="small" color="onSurfaceVariant">
-        {job.notes ?? destination?.area}
+        {notes ?? destination?.area}
       </Text>
     </View>
   );

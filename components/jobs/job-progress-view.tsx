@@ -12,7 +12,7 @@ import { useCloseStalledJobMutation } from "@/hooks/use-jobs";
 import { useHasLostGpsFix } from "@/hooks/use-location-sharing";
 import { useTapLock } from "@/hooks/use-tap-lock";
 import type { Job, JobStage } from "@/lib/api/generated";
-import { getDestination } from "@/lib/jobs/directions";
+import { getDestination } from "@/lib/jobs/destination";
 import { ActiveJobMap } from "./active-job-map";
 import { DestinationSummary } from "./destination-summary";
 import { DriverRow } from "./driver-row";

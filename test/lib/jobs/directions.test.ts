@@ -4,12 +4,12 @@ import { openDirections } from "@/lib/jobs/directions";
 afterEach(() => jest.restoreAllMocks());
 
 describe("openDirections on iOS", () => {
-  it.each(["waze:", "comgooglemaps:", "maps:"])(
+  it.each(["waze:", "comgooglemaps:", "https://maps.apple.com/"])(
     "opens %s when it is the only maps app",
-    async (scheme) => {
+    async (urlPrefix) => {
       jest.replaceProperty(Platform, "OS", "ios");
       const linking = {
-        openUrl: async (url: string) => url.startsWith(scheme),
+        openUrl: async (url: string) => url.startsWith(urlPrefix),
         openSettings: jest.fn(),
       };
 

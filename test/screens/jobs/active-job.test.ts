@@ -3,11 +3,22 @@ import { Platform } from "react-native";
 import { SECOND_MS } from "@/constants/time";
 import { TRACKING_INTERVAL_MS } from "@/lib/services/location-tracker";
 import { REQUEST_ID } from "@/test/fixtures/activity";
-import { createJob, createJobStubs, createOnlineStubs } from "@/test/fixtures/jobs";
+import {
+  createJob,
+  createJobStubs,
+  createOnlineStubs,
+  INCOMING_TOW,
+  SENT_OFFER,
+} from "@/test/fixtures/jobs";
 import { DROPOFF_POSITION } from "@/test/fixtures/routes";
 import { press } from "@/test/support/actions";
-import { advanceTime, pressAndroidBack } from "@/test/support/render-app";
-import { pressAfterTapLock, renderJob, renderProfessional } from "@/test/support/render-job";
+import { advanceTime, pressAndroidBack, settle } from "@/test/support/render-app";
+import {
+  pressAfterTapLock,
+  renderJob,
+  renderProfessional,
+  renderRequests,
+} from "@/test/support/render-job";
 
 const HIRE_EVENT = { requestId: REQUEST_ID, status: "hired", version: 2 };
 const STOPS = {
@@ -44,6 +55,52 @@ describe("a hire", () => {
     await advanceTime(10 * SECOND_MS);
 
     expect(await screen.findByRole("button", { name: "En route" })).toBeOnTheScreen();
+  });
+});
+
+describe("a response that arrives after the hire", () => {
+  async function answerBeforeHire(buttonLabel: string) {
+    const { api, emit } = await renderRequests(INCOMING_TOW);
+    const replyLate = () => new Promise((resolve) => setTimeout(resolve, SECOND_MS, SENT_OFFER));
+    api.stub({
+      "POST /incoming-requests/{id}/accept": replyLate,
+      "POST /incoming-requests/{id}/decline": replyLate,
+    });
+    await pressAfterTapLock(buttonLabel);
+    api.stub(createJobStubs(createJob("hired")));
+    await emit("request:status", HIRE_EVENT);
+    await advanceTime(SECOND_MS);
+    await settle();
+  }
+
+  it("to Decline leaves the job open", async () => {
+    await answerBeforeHire("Decline");
+
+    expect(screen.getByRole("button", { name: "En route" })).toBeOnTheScreen();
+  });
+
+  it("to Accept leaves no offer on the Jobs tab", async () => {
+    await answerBeforeHire("Accept");
+
+    await pressAndroidBack();
+
+    expect(screen.queryByText("Offer sent")).not.toBeOnTheScreen();
+  });
+});
+
+describe("a tow in service", () => {
+  it("shows the drop-off on the Jobs tab", async () => {
+    await renderJob(createJob("in_service", STOPS));
+
+    await pressAndroidBack();
+
+    expect(screen.getByText("Rua Vergueiro, 20")).toBeOnTheScreen();
+  });
+
+  it("does not show the pick-up's notes under the drop-off", async () => {
+    await renderJob(createJob("in_service", { notes: "Beside the fuel station" }));
+
+    expect(screen.queryByText("Beside the fuel station")).not.toBeOnTheScreen();
   });
 });
 
