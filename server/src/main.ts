@@ -21,7 +21,6 @@ import { startServer } from "./server";
 const ROUTE_WORKER_URL = new URL("./route-worker.js", import.meta.url);
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
 const POOL_OPTIONS: pg.PoolConfig = {
-  keepAlive: true,
   // Also limits the wait for a free connection, so that overload gives a 503 and not a backlog.
   connectionTimeoutMillis: 5 * SECOND_MS,
   statement_timeout: 30 * SECOND_MS,
