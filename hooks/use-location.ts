@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { Platform } from "react-native";
 import type { Coordinates } from "@/lib/api/generated";
+import { DEVICE_QUERY_OPTIONS } from "@/lib/api/query-options";
 import type { LocationAccess } from "@/lib/services/location";
 import { useServices } from "./use-runtime";
 
@@ -48,5 +49,6 @@ export function usePositionQuery(
     queryFn: () => location.getCurrentPosition(),
     enabled: access === "granted",
     gcTime: 0,
+    ...DEVICE_QUERY_OPTIONS,
   });
 }

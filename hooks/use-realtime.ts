@@ -20,9 +20,13 @@ export function useRealtimeConnection(): void {
   const token = useSession((state) => state.session?.token);
   const endSession = useSession((state) => state.endSession);
 
+  function refetchServerData(): void {
+    void queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isDeviceQuery });
+  }
+
   // Events sent while the socket was down are lost, so each connection refetches.
-  useRealtimeEvent("connected", () => void queryClient.invalidateQueries());
-  useRealtimeEvent("account:changed", () => void queryClient.invalidateQueries());
+  useRealtimeEvent("connected", refetchServerData);
+  useRealtimeEvent("account:changed", refetchServerData);
   useRealtimeEvent("unauthenticated", () => void endSession("expired"));
 
   useEffect(() => {

@@ -26,7 +26,7 @@ it.each([
 
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(screen.getByPlaceholderText(SEARCH_LABEL)).toBeOnTheScreen();
-    expect(screen.queryByTestId("map")).toBeNull();
+    expect(screen.queryByTestId("map")).not.toBeOnTheScreen();
   },
 );
 
@@ -130,6 +130,16 @@ describe("slow GPS fix", () => {
     await advanceTime(positionDelayMs);
 
     expect(getPinPosition("pickup")).toEqual(NEARBY_POSITION);
+  });
+
+  it("is not awaited again when the signal returns", async () => {
+    const { device, setOnline } = await openRequestFlow("jump");
+    device.state.setState({ positionDelayMs });
+    await setOnline(false);
+
+    await setOnline(true);
+
+    expect(screen.getByRole("button", { name: "Confirm pick-up" })).toBeEnabled();
   });
 
   it("does not let the fix from before an app switch be confirmed", async () => {
