@@ -1,15 +1,16 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Logo } from "@/components/logo";
+import { SuspensionNotice } from "@/components/suspension-notice";
 import { Button } from "@/components/ui/button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Option } from "@/components/ui/option";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { SuspensionNotice } from "@/components/suspension-notice";
 import { useSignOutMutation } from "@/hooks/use-auth";
 import { useCurrentUser } from "@/hooks/use-session";
+import { useStoredState } from "@/hooks/use-stored-value";
 import { navigateTo } from "@/lib/navigation/navigation";
 
 const ROLES = [
@@ -17,11 +18,13 @@ const ROLES = [
   { role: "professional", icon: "tow-truck", color: "primaryText" },
 ] as const;
 
+type SelectableRole = (typeof ROLES)[number]["role"];
+
 export function ChooseRoleScreen(): ReactElement {
   const { t } = useTranslation();
   const isSuspended = useCurrentUser().suspensionReason !== null;
   const signOut = useSignOutMutation();
-  const [selectedRole, setSelectedRole] = useState<"driver" | "professional">("driver");
+  const [selectedRole = "driver", setSelectedRole] = useStoredState<SelectableRole>("role");
   const signOutButton = (
     <Button
       label={t("auth.role.otherNumber")}

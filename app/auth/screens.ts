@@ -11,7 +11,7 @@ export const signInScreens: ScreenDefinition[] = [
 ];
 
 export const setupScreens: ScreenDefinition[] = [
-  { name: "ChooseRole", component: ChooseRoleScreen, staysMounted: true },
+  { name: "ChooseRole", component: ChooseRoleScreen },
   { name: "ProfileSetup", component: ProfileSetupScreen },
   { name: "Article", component: ArticleScreen },
   { name: "DeleteAccount", component: DeleteAccountScreen },

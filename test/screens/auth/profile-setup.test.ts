@@ -4,8 +4,10 @@ import { pasteText, press, typeText } from "@/test/support/actions";
 import { type ApiStubs, NETWORK_ERROR } from "@/test/support/fake-api";
 import { pressAndroidBack, renderApp, settle } from "@/test/support/render-app";
 
+const SAVED_USER = { ...PROFESSIONAL, id: NEW_USER.id };
+
 async function fillProfile(api: ApiStubs = {}, cpf = "52998224725") {
-  const app = await renderApp({ user: NEW_USER, api: { "PUT /me/profile": PROFESSIONAL, ...api } });
+  const app = await renderApp({ user: NEW_USER, api: { "PUT /me/profile": SAVED_USER, ...api } });
   await press("Professional", "radio");
   await press("Continue");
   await pasteText("Full name", "Carlos Menezes");
@@ -26,7 +28,7 @@ it("saves the chosen role with the name and CPF", async () => {
 
 it("opens the role's tabs once the profile is saved", async () => {
   const { api } = await fillProfile();
-  api.stub({ "GET /me": PROFESSIONAL });
+  api.stub({ "GET /me": SAVED_USER });
 
   await press("Finish sign-up");
 
@@ -57,6 +59,14 @@ it("keeps the draft across a restart", async () => {
   await press("Continue");
 
   expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Carlos Menezes");
+});
+
+it("keeps the chosen role across a restart", async () => {
+  const app = await fillProfile();
+
+  await app.restart();
+
+  expect(screen.getByRole("radio", { name: "Professional" })).toBeChecked();
 });
 
 it("returns to the chosen role on Android Back", async () => {
