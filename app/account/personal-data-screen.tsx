@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProfileFields } from "@/components/account/profile-fields";
+import { UnsavedChangesNotice } from "@/components/profile/unsaved-changes-notice";
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
 import { MenuGroup, MenuRow } from "@/components/ui/menu";
@@ -19,10 +20,11 @@ export function PersonalDataScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const user = useCurrentUser();
+  const savedValues = { name: user.name ?? "", cpf: maskCpf(user.cpf ?? "") };
   const form = useDraftForm({
     draftKey: "personal-data",
     schema: profileFormSchema,
-    defaultValues: { name: user.name ?? "", cpf: maskCpf(user.cpf ?? "") },
+    defaultValues: savedValues,
   });
   const saveProfile = useSaveProfileMutation({
     onSaved() {
@@ -54,6 +56,7 @@ export function PersonalDataScreen(): ReactElement {
           onPress={() => navigateTo({ name: "ChangePhone" })}
         />
       </MenuGroup>
+      <UnsavedChangesNotice form={form} savedValues={savedValues} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { UnsavedChangesNotice } from "@/components/profile/unsaved-changes-notice";
 import { Button } from "@/components/ui/button";
 import { ErrorNotice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
@@ -18,10 +19,11 @@ interface VehicleFormProps {
 
 export function VehicleForm({ header, vehicle, onSaved }: VehicleFormProps): ReactElement {
   const { t } = useTranslation();
+  const savedValues = createVehicleFormValues(vehicle);
   const form = useDraftForm({
     draftKey: `vehicle:${vehicle?.id ?? "new"}`,
     schema: vehicleFormSchema,
-    defaultValues: createVehicleFormValues(vehicle),
+    defaultValues: savedValues,
   });
   const saveVehicle = useSaveVehicleMutation({ id: vehicle?.id, onSaved: form.clearDraft });
   const submitForm = form.handleSubmit((values) =>
@@ -39,6 +41,7 @@ export function VehicleForm({ header, vehicle, onSaved }: VehicleFormProps): Rea
       }
     >
       <VehicleFields form={form} />
+      {vehicle && <UnsavedChangesNotice form={form} savedValues={savedValues} />}
     </Screen>
   );
 }

@@ -29,6 +29,18 @@ describe("personal details", () => {
     expect(await screen.findByText("Marina Lopes")).toBeOnTheScreen();
   });
 
+  it("can discard an edit that was left unsaved", async () => {
+    await openAccount();
+    await press("Personal details");
+    await pasteText("Full name", "Marina Lopes");
+    await press("Back");
+    await press("Personal details");
+
+    await press("Discard changes");
+
+    expect(screen.getByLabelText("Full name")).toHaveDisplayValue("Marina Duarte");
+  });
+
   it("changes the number after a code sent to the new one", async () => {
     await changePhone({ ...DRIVER, phone: "+5521987650000" });
 

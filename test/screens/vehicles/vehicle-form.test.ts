@@ -2,17 +2,12 @@ import { screen } from "@testing-library/react-native";
 import { CAR } from "@/test/fixtures/request";
 import { DRIVER } from "@/test/fixtures/users";
 import { press } from "@/test/support/actions";
-import {
-  type ApiStubs,
-  createErrorReply,
-  createPage,
-  NETWORK_ERROR,
-} from "@/test/support/fake-api";
+import { type ApiStub, createErrorReply, createPage, NETWORK_ERROR } from "@/test/support/fake-api";
 import { renderApp } from "@/test/support/render-app";
 import { pressAndSettle } from "@/test/support/request-flow";
 import { fillVehicleForm } from "@/test/support/vehicle-actions";
 
-function openForm(reply: ApiStubs[string] = CAR) {
+function openForm(reply: ApiStub = CAR) {
   return renderApp({
     user: DRIVER,
     api: { "GET /vehicles": createPage([]), "POST /vehicles": reply },
@@ -63,7 +58,7 @@ it("removes the missing plate's error when the class becomes machine", async () 
 
   await pressAndSettle("Machine", "radio");
 
-  expect(screen.queryByText("Fill in this field.")).toBeNull();
+  expect(screen.queryByText("Fill in this field.")).not.toBeOnTheScreen();
 });
 
 it("shows a field error from the server", async () => {

@@ -4,6 +4,7 @@ import { DRIVER } from "@/test/fixtures/users";
 import { pasteText, press } from "@/test/support/actions";
 import {
   type ApiCall,
+  type ApiStub,
   type ApiStubs,
   createErrorReply,
   createPage,
@@ -17,7 +18,7 @@ function openVehicles(api?: ApiStubs) {
   return renderApp({ user: DRIVER, api, open: { name: "Vehicles" } });
 }
 
-async function openDeletionDialog(reply: ApiStubs[string] = null) {
+async function openDeletionDialog(reply: ApiStub = null) {
   const app = await openVehicles({ "DELETE /vehicles/{id}": reply });
   await press(/^Edit Fiat Argo/);
   await press("Delete vehicle");
@@ -69,6 +70,18 @@ describe("list", () => {
 
     expect(screen.getByText("Fiat Argo")).toBeOnTheScreen();
   });
+});
+
+it("can discard an edit that was left unsaved", async () => {
+  await openVehicles();
+  await press(/^Edit Fiat Argo/);
+  await pasteText("Colour", "Azul");
+  await press("Back");
+  await press(/^Edit Fiat Argo/);
+
+  await press("Discard changes");
+
+  expect(screen.getByLabelText("Colour")).toHaveDisplayValue("Prata");
 });
 
 describe("deletion", () => {
