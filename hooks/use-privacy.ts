@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { MINUTE_MS } from "@/constants/time";
+import { getErrorCode } from "@/lib/api/errors";
 import { deleteAccount, exportUserData } from "@/lib/api/generated";
 import { useServices } from "./use-runtime";
 import { useSession } from "./use-session";
@@ -19,5 +20,12 @@ export function useExportDataMutation(): UseMutationResult<void, Error, void> {
 
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
   const revokeSession = useSession((state) => state.revokeSession);
-  return useMutation({ mutationFn: () => revokeSession("deleted", () => deleteAccount()) });
+  const endSession = useSession((state) => state.endSession);
+  return useMutation({
+    mutationFn: () => revokeSession("deleted", () => deleteAccount()),
+    async onError(error) {
+      // An attempt whose response was lost may have deleted the account, so the device is erased too.
+      if (getErrorCode(error) === "unauthenticated") await endSession("signedOut");
+    },
+  });
 }

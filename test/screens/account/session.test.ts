@@ -70,6 +70,17 @@ describe.each([
   });
 });
 
+describe("deletion after a lost response", () => {
+  it("erases the token, cache and drafts", async () => {
+    const { api, device } = await renderAppWithDraft();
+    api.stub({ "DELETE /me": createErrorReply("unauthenticated") });
+
+    await deleteAccount();
+
+    expect(JSON.stringify([...device.storage, ...device.secureStorage])).not.toContain(DRIVER.id);
+  });
+});
+
 describe("sign-out with no signal", () => {
   it("unregisters the device from push", async () => {
     const app = await renderAppWithDraft();
