@@ -1,5 +1,4 @@
 import { skipToken } from "@tanstack/react-query";
-import { useDebounce } from "use-debounce";
 import {
   type Coordinates,
   type Place,
@@ -9,12 +8,11 @@ import {
 } from "@/lib/api/generated";
 import { applyTypedTitle, findPlaceAtPin, type Pin } from "@/lib/request-draft/pin";
 import { type Lookup, useLookup } from "./use-lookup";
-
-const SEARCH_DEBOUNCE_MS = 300;
+import { useDebouncedText } from "./use-search-text";
 
 /** Results near `position` rank first. */
 export function usePlaceSearch(text: string, position?: Coordinates): Lookup<Place[]> {
-  const [debouncedText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const debouncedText = useDebouncedText(text);
   const query = { query: debouncedText, lat: position?.lat, lng: position?.lng };
   return useLookup({
     queryKey: ["places", query],

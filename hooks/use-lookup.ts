@@ -1,6 +1,7 @@
 import { hashKey, useQuery, useQueryClient, type UseQueryOptions } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { MINUTE_MS, SECOND_MS } from "@/constants/time";
+import { useLastResult } from "./use-last-result";
 
 const SLOW_LOOKUP_MS = 3 * SECOND_MS;
 
@@ -14,19 +15,8 @@ export interface Lookup<Data> {
   retry(): void;
 }
 
-/** A query whose key follows the user's input, and which keeps its last result meanwhile. */
-export function useLookup<Data>({
-  queryKey,
-  queryFn,
-}: Pick<UseQueryOptions<Data>, "queryKey" | "queryFn">): Lookup<Data> {
-  const queryClient = useQueryClient();
-  const { data, error, isLoading } = useQuery({ queryKey, queryFn, staleTime: MINUTE_MS });
-
-  // The library's keepPreviousData drops the previous result when the new lookup fails.
-  const [lastData, setLastData] = useState(data);
-  if (data !== undefined && data !== lastData) setLastData(data);
-
-  const loadingKey = isLoading ? hashKey(queryKey) : null;
+/** Whether `loadingKey`, which is null while nothing loads, has been the same for SLOW_LOOKUP_MS. */
+function useIsSlow(loadingKey: string | null): boolean {
   const [isSlow, setIsSlow] = useState(false);
   useEffect(() => {
     if (loadingKey === null) return undefined;
@@ -36,6 +26,19 @@ export function useLookup<Data>({
       setIsSlow(false);
     };
   }, [loadingKey]);
+  return isSlow;
+}
+
+/** A query whose key follows the user's input, and which keeps its last result meanwhile. */
+export function useLookup<Data>({
+  queryKey,
+  queryFn,
+}: Pick<UseQueryOptions<Data>, "queryKey" | "queryFn">): Lookup<Data> {
+  const queryClient = useQueryClient();
+  const query = useQuery({ queryKey, queryFn, staleTime: MINUTE_MS });
+  const { data, error, isLoading } = query;
+  const lastData = useLastResult(query).data;
+  const isSlow = useIsSlow(isLoading ? hashKey(queryKey) : null);
 
   return {
     data,

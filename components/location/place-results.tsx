@@ -44,9 +44,10 @@ function PlacesSkeleton(): ReactElement {
 interface PlaceResultsProps {
   search: Lookup<Place[]>;
   onSelect(place: Place): void;
+  onOpenMap?(): void;
 }
 
-export function PlaceResults({ search, onSelect }: PlaceResultsProps): ReactElement {
+export function PlaceResults({ search, onSelect, onOpenMap }: PlaceResultsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -57,6 +58,7 @@ export function PlaceResults({ search, onSelect }: PlaceResultsProps): ReactElem
           picture="map-search"
           title={t("location.search.emptyTitle")}
           message={t("location.search.emptyMessage")}
+          action={onOpenMap && { label: t("location.search.chooseOnMap"), onPress: onOpenMap }}
         />
       )}
       {search.lastData?.map((place) => (
@@ -64,7 +66,11 @@ export function PlaceResults({ search, onSelect }: PlaceResultsProps): ReactElem
           key={`${place.label} ${place.lat} ${place.lng}`}
           icon={PLACE_ICONS[place.kind]}
           title={place.title}
-          subtitle={place.subtitle}
+          subtitle={
+            place.kind === "fallback"
+              ? t("location.search.unknownAddress", { area: place.subtitle })
+              : place.subtitle
+          }
           onPress={() => onSelect(place)}
         />
       ))}

@@ -15,6 +15,8 @@ interface PlaceSearchProps extends PropsWithChildren {
   /** Results near it rank first. */
   position: Coordinates | undefined;
   onChange(changes: LocationDraft): void;
+  /** The way forward when nothing matches. Undefined while the map has no position to open at. */
+  onOpenMap?(): void;
 }
 
 /** A full-screen address search. `children` are shown until the user types. */
@@ -23,6 +25,7 @@ export function PlaceSearch({
   location,
   position,
   onChange,
+  onOpenMap,
   children,
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation();
@@ -47,6 +50,7 @@ export function PlaceSearch({
           <PlaceResults
             search={search}
             onSelect={(place) => onChange(createPlaceSelection(place))}
+            onOpenMap={onOpenMap}
           />
         ) : (
           <>

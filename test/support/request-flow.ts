@@ -1,3 +1,4 @@
+import { SEARCH_DEBOUNCE_MS } from "@/hooks/use-search-text";
 import type { Service } from "@/lib/api/generated";
 import { en } from "@/lib/i18n/en";
 import { createServiceRequest } from "@/test/fixtures/activity";
@@ -8,7 +9,6 @@ import { type FakeApi, NO_RESPONSE } from "./fake-api";
 import { advanceTime, renderApp, settle } from "./render-app";
 
 export const SEARCH_LABEL = "Search address or highway";
-const SEARCH_DEBOUNCE_MS = 300;
 
 export const SEND_STUBS = {
   "POST /requests": createServiceRequest(),

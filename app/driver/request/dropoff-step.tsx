@@ -64,11 +64,12 @@ export function DropoffStep({
         location={draft.dropoff}
         position={pickup}
         onChange={updateDropoff}
+        onOpenMap={openMap}
       >
         <PlaceRow
           icon="map-marker-radius"
           color="info"
-          title={t("request.dropoff.chooseOnMap")}
+          title={t("location.search.chooseOnMap")}
           onPress={openMap}
         />
         <RecentDropoffs onSelect={(place) => updateDropoff(createPlaceSelection(place))} />

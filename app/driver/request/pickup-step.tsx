@@ -48,8 +48,12 @@ export function PickupStep({
   const isSearchOnly = !pin && isGpsUnavailable;
   const isSearchOpen = draft.pickup.searchText !== undefined;
 
-  async function movePinToGps(): Promise<void> {
+  function closeSearch(): void {
     updatePickup({ searchText: undefined });
+  }
+
+  async function movePinToGps(): Promise<void> {
+    closeSearch();
     const { isSuccess } = await gps.refetch();
     const { pickup } = getDraft();
     const isSuperseded = pickup.pin !== draft.pickup.pin || pickup.confirmed !== undefined;
@@ -60,14 +64,20 @@ export function PickupStep({
   }
 
   function goBack(): void {
-    if (isSearchOpen && !isSearchOnly) updatePickup({ searchText: undefined });
+    if (isSearchOpen && !isSearchOnly) closeSearch();
     else onBack();
   }
 
   const header = <StepHeader service={service} step="pickup" onBack={goBack} />;
   if (isSearchOpen || isSearchOnly) {
     return (
-      <PlaceSearch header={header} location={draft.pickup} position={pin} onChange={updatePickup}>
+      <PlaceSearch
+        header={header}
+        location={draft.pickup}
+        position={pin}
+        onChange={updatePickup}
+        onOpenMap={pin && closeSearch}
+      >
         <AccessPrompt />
         {access === "granted" && gps.isError && <NoFixNotice onRetry={movePinToGps} />}
         {!isGpsUnavailable && (

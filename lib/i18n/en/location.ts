@@ -51,8 +51,10 @@ export const location: typeof source = {
         value: "-23.5614, -46.6559",
       },
     },
+    unknownAddress: "Address not found. Mark it on the map, in {{area}}",
+    chooseOnMap: "Choose on the map",
     emptyTitle: "No places found",
-    emptyMessage: "Search for the district or city, then adjust the pin on the map.",
+    emptyMessage: "Add the district or city, then adjust the pin on the map.",
   },
   lookup: {
     lastResult: "Showing the last result",

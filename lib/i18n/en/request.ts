@@ -54,7 +54,6 @@ export const request: typeof source = {
     confirm: "Confirm pick-up",
   },
   dropoff: {
-    chooseOnMap: "Choose on the map",
     recent: "Recent drop-offs",
     movePin: "Tap the map or drag the pin to the drop-off.",
     confirm: "Confirm drop-off",

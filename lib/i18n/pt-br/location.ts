@@ -12,15 +12,15 @@ export const location = {
     },
     blocked: {
       title: "Localização bloqueada",
-      message: "Libere o acesso nos ajustes do celular.",
+      message: "Libere o acesso nas configurações do aparelho.",
     },
     approximate: {
       title: "Localização aproximada",
-      message: "Ative a localização precisa nos ajustes.",
+      message: "Ative a localização precisa nas configurações.",
     },
     servicesDisabled: {
       title: "GPS desligado",
-      message: "Ligue a localização do celular.",
+      message: "Ligue a localização do aparelho.",
     },
   },
   noFix: {
@@ -49,8 +49,10 @@ export const location = {
         value: "-23.5614, -46.6559",
       },
     },
+    unknownAddress: "Endereço não encontrado. Marque no mapa, em {{area}}",
+    chooseOnMap: "Escolher no mapa",
     emptyTitle: "Nenhum lugar encontrado",
-    emptyMessage: "Busque pelo bairro ou pela cidade e ajuste o pino no mapa.",
+    emptyMessage: "Inclua o bairro ou a cidade e depois ajuste o pino no mapa.",
   },
   lookup: {
     lastResult: "Mostrando o resultado anterior",

@@ -52,7 +52,6 @@ export const request = {
     confirm: "Confirmar local",
   },
   dropoff: {
-    chooseOnMap: "Escolher no mapa",
     recent: "Destinos recentes",
     movePin: "Toque no mapa ou arraste o pino até o destino.",
     confirm: "Confirmar destino",

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { SEARCH_DEBOUNCE_MS } from "@/hooks/use-search-text";
 import { EXACT_PLACE, NEARBY_POSITION } from "@/test/fixtures/request";
 import { PICKUP_POSITION } from "@/test/fixtures/routes";
 import { press, typeText } from "@/test/support/actions";
@@ -31,7 +32,7 @@ describe("search", () => {
     const { api } = await openSearch();
 
     await typeText(SEARCH_LABEL, "bras");
-    await advanceTime(300);
+    await advanceTime(SEARCH_DEBOUNCE_MS);
     await settle();
 
     expect(api.listCalls("GET /geocoding/search")).toMatchObject([
@@ -47,7 +48,26 @@ describe("search", () => {
     expect(screen.getByText("No places found")).toBeOnTheScreen();
   });
 
-  it("keeps the last results, with a retry, when a call fails", async () => {
+  it("leads to the map when nothing matches", async () => {
+    await openSearch({ "GET /geocoding/search": createPage([]) });
+    await searchAddress("xyzw");
+
+    await press("Choose on the map");
+
+    expect(screen.getByTestId("map")).toBeOnTheScreen();
+  });
+
+  it("says that an unknown street was not found", async () => {
+    await openSearch();
+
+    await searchAddress("viela das flores 12");
+
+    expect(screen.getByRole("button", { name: /^Viela das Flores/ })).toHaveTextContent(
+      /Address not found/,
+    );
+  });
+
+  it("keeps the last results when a call fails", async () => {
     const { api } = await openSearch();
     await searchAddress("gas");
     api.stub({ "GET /geocoding/search": NETWORK_ERROR });
@@ -55,6 +75,15 @@ describe("search", () => {
     await searchAddress("gasometro");
 
     expect(screen.getByText("Rua do Gasômetro, 600")).toBeOnTheScreen();
+  });
+
+  it("offers a retry when a call fails", async () => {
+    const { api } = await openSearch();
+    await searchAddress("gas");
+    api.stub({ "GET /geocoding/search": NETWORK_ERROR });
+
+    await searchAddress("gasometro");
+
     expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
   });
 

@@ -70,7 +70,7 @@ describe("after a restart", () => {
 
     await press("Discard");
 
-    expect(screen.queryByText("Unfinished request")).toBeNull();
+    expect(screen.queryByText("Unfinished request")).not.toBeOnTheScreen();
   });
 });
 

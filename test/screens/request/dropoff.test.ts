@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createAddressStubs, NEARBY_POSITION, UNCOVERED_ADDRESS } from "@/test/fixtures/request";
 import { TOW_ROUTE } from "@/test/fixtures/routes";
 import { press } from "@/test/support/actions";
-import { type ApiStubs, NETWORK_ERROR } from "@/test/support/fake-api";
+import { type ApiStub, NETWORK_ERROR } from "@/test/support/fake-api";
 import { dragPin, tapMap } from "@/test/support/map-actions";
 import { settle } from "@/test/support/render-app";
 import {
@@ -14,7 +14,7 @@ import {
 
 const getConfirmButton = () => screen.getByRole("button", { name: "Confirm drop-off" });
 
-async function showRoute(reply: ApiStubs[string]) {
+async function showRoute(reply: ApiStub) {
   const app = await openDropoffStep({ api: { "GET /routes": reply } });
   await chooseRecentDropoff();
   return app;
@@ -35,12 +35,19 @@ it("shows the road distance to a search result", async () => {
   expect(screen.getByText("20 km")).toBeOnTheScreen();
 });
 
-it("marks an estimated route in the distance and on the map", async () => {
+it("marks an estimated distance", async () => {
   const route = { ...TOW_ROUTE, isEstimated: true };
 
   await showRoute(route);
 
   expect(screen.getByText("about 20 km")).toBeOnTheScreen();
+});
+
+it("passes an estimated route to the map", async () => {
+  const route = { ...TOW_ROUTE, isEstimated: true };
+
+  await showRoute(route);
+
   expect(screen.getByTestId("map")).toHaveProp("route", route);
 });
 

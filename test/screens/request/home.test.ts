@@ -48,7 +48,7 @@ it("offers no service while a request is active", async () => {
   await renderApp({ user: DRIVER, ...ACTIVE_REQUEST_SETUP });
 
   expect(screen.getByText("Your request is in progress")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Jump start" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Jump start" })).not.toBeOnTheScreen();
 });
 
 it("leads back to the active request", async () => {
@@ -66,7 +66,7 @@ it("shows a suspended driver the reason instead of the services", async () => {
   await renderApp({ user: SUSPENDED_DRIVER });
 
   expect(screen.getByText(/Repeated false requests/)).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Jump start" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Jump start" })).not.toBeOnTheScreen();
 });
 
 it("lets a suspended driver follow a job that is under way", async () => {

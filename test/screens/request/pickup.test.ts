@@ -130,10 +130,15 @@ describe.each([
     return app;
   }
 
-  it("shows the last result and says so", async () => {
+  it("shows the last result", async () => {
     await movePin();
 
     expect(screen.getByText("Rua Treze de Maio")).toBeOnTheScreen();
+  });
+
+  it("says that the result is the last one", async () => {
+    await movePin();
+
     expect(screen.getByText("Showing the last result")).toBeOnTheScreen();
   });
 
