@@ -18,8 +18,8 @@ import {
   getRequest,
   listRequests,
   type ListRequestsResponse,
+  type RequestStatus,
   retryRequest,
-  type ServerEvents,
   type ServiceRequest,
 } from "@/lib/api/generated";
 import { PAGED_QUERY_OPTIONS, PERSISTED_QUERY_OPTIONS } from "@/lib/api/query-options";
@@ -84,16 +84,16 @@ export function useRequestListQuery(): UseInfiniteQueryResult<InfiniteData<ListR
   });
 }
 
-/** Refetches and calls `onChange` for each status event that is newer than the cache. */
+/** Refetches for each status event that is newer than the cache. A new request is not a change. */
 export function useRequestStatusEvents(
-  onChange: (event: ServerEvents["request:status"]) => void,
+  onChange: (status: RequestStatus, previous: ServiceRequest) => void,
 ): void {
   const queryClient = useQueryClient();
   useRealtimeEvent("request:status", (event) => {
     const cached = getCachedRequest(queryClient, event.requestId);
     if (cached && cached.version >= event.version) return;
     void queryClient.invalidateQueries({ queryKey: ACTIVE_REQUEST_KEY });
-    onChange(event);
+    if (cached) onChange(event.status, cached);
   });
 }
 

@@ -7,7 +7,7 @@ import { useToast } from "@/hooks/use-toast";
 import { usePingEvents } from "@/hooks/use-tracking";
 import { navigationRef, resetHistory } from "@/lib/navigation/navigation";
 import { describeNewOffer } from "@/lib/requests/describe-offer";
-import { isRequestActive } from "@/lib/requests/request-state";
+import { isJobActive } from "@/lib/requests/request-state";
 
 function isRequestOnScreen(requestId: string): boolean {
   const params: object = navigationRef.getCurrentRoute()?.params ?? {};
@@ -38,9 +38,12 @@ export function RequestSync(): null {
   useOfferEvents((offer) => {
     if (!isRequestOnScreen(offer.requestId)) showToast(describeNewOffer(offer));
   });
-  useRequestStatusEvents(({ requestId, status }) => {
-    if (isRequestActive(status) && !isRequestOnScreen(requestId)) {
+  useRequestStatusEvents((status, previous) => {
+    if (isRequestOnScreen(previous.id)) return;
+    if (isJobActive(status)) {
       showToast(t("activity.statusChanged", { status: t(`catalog.statuses.${status}`) }));
+    } else if (status === "searching" && isJobActive(previous.status)) {
+      showToast(t("offers.restarted"));
     }
   });
   return null;

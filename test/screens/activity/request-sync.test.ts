@@ -8,6 +8,7 @@ import {
   createRequestStubs,
   createServiceRequest,
   REQUEST_ID,
+  RESTARTED_REQUEST,
   TRACKING,
 } from "@/test/fixtures/activity";
 import { createTimestamp } from "@/test/fixtures/time";
@@ -109,6 +110,15 @@ describe("on another screen", () => {
     await changeRequest(app, ARRIVED_REQUEST);
 
     expect(screen.getByText("Your request: Arrived")).toBeOnTheScreen();
+  });
+
+  it("shows the professional's cancellation as a toast", async () => {
+    const app = await renderRequest(EN_ROUTE_REQUEST);
+    await press("Back");
+
+    await changeRequest(app, RESTARTED_REQUEST);
+
+    expect(screen.getByText("The professional cancelled")).toBeOnTheScreen();
   });
 
   it("opens Rate when the job is completed", async () => {

@@ -33,6 +33,15 @@ describe("Send", () => {
     });
   });
 
+  it("shows no toast when the status event arrives before the response", async () => {
+    const { api, emit } = await openDetailsStep("jump", { api: { "POST /requests": NO_RESPONSE } });
+    await sendRequest(api);
+
+    await emit("request:status", { requestId: REQUEST_ID, status: "searching", version: 1 });
+
+    expect(screen.queryByText(/^Your request:/)).not.toBeOnTheScreen();
+  });
+
   it("ignores a second tap", async () => {
     const { api } = await openDetailsStep("jump", { api: { "POST /requests": NO_RESPONSE } });
     await sendRequest(api);
@@ -122,6 +131,6 @@ describe("after a lost response", () => {
     await restart();
 
     expect(screen.getByText("What happened?")).toBeOnTheScreen();
-    expect(screen.queryByText("Unfinished request")).toBeNull();
+    expect(screen.queryByText("Unfinished request")).not.toBeOnTheScreen();
   });
 });
