@@ -52,6 +52,11 @@ export function RouteSummary({
   );
 }
 
+/** Leaves out an area that repeats the address, as it does for a whole city. */
+function createRouteStop({ address, area }: RequestLocation, note?: string): RouteStop {
+  return { title: address, subtitle: [area !== address && area, note].filter(Boolean).join(" · ") };
+}
+
 interface AddressSummaryProps {
   pickup: RequestLocation;
   dropoff?: RequestLocation | null;
@@ -65,11 +70,10 @@ export function AddressSummary({
   dropoff,
   distanceLabel,
 }: AddressSummaryProps): ReactElement {
-  const dropoffSubtitle = [dropoff?.area, distanceLabel].filter(Boolean).join(" · ");
   return (
     <RouteSummary
-      pickup={{ title: pickup.address, subtitle: pickup.area }}
-      dropoff={dropoff && { title: dropoff.address, subtitle: dropoffSubtitle }}
+      pickup={createRouteStop(pickup)}
+      dropoff={dropoff && createRouteStop(dropoff, distanceLabel)}
     />
   );
 }

@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmergencyButton } from "@/components/emergency/emergency-button";
 import { SearchIllustration } from "@/components/illustrations/search-illustration";
+import { RequestOverview } from "@/components/request/request-overview";
 import { Button, type ButtonProps } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { ErrorNotice } from "@/components/ui/notice";
@@ -58,6 +60,10 @@ export function ExpiredScreen({ request }: { request: ServiceRequest }): ReactEl
         title={title}
         message={hasReceivedOffers ? t("offers.timedOutHint") : radiusHint}
       />
+      {/* An old request can be repeated from Activity, when the vehicle may be elsewhere. */}
+      <Card className="gap-3">
+        <RequestOverview {...request} />
+      </Card>
     </Screen>
   );
 }

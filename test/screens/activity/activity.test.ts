@@ -7,6 +7,7 @@ import {
   EXPIRED_REQUEST,
   RESTARTED_REQUEST,
 } from "@/test/fixtures/activity";
+import { DROPOFF_POSITION } from "@/test/fixtures/routes";
 import { DRIVER } from "@/test/fixtures/users";
 import { press } from "@/test/support/actions";
 import { type ApiCall, type ApiStubs, createPage, NETWORK_ERROR } from "@/test/support/fake-api";
@@ -83,6 +84,14 @@ describe("detail", () => {
     await renderApp(createDetailSetup(COMPLETED_REQUEST));
 
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it("names a drop-off that is a whole city once", async () => {
+    const dropoff = { ...DROPOFF_POSITION, address: "Santo André", area: "Santo André" };
+
+    await renderApp(createDetailSetup(createCompletedRequest({ dropoff })));
+
+    expect(screen.getAllByText(/Santo André/)).toHaveLength(1);
   });
 
   it("names a professional's cancellation in the timeline", async () => {

@@ -41,6 +41,12 @@ describe("expiry", () => {
     expect(api.listCalls(RETRY_ROUTE)).toMatchObject([{ body: { radiusKm } }]);
   });
 
+  it("shows the pick-up that a retry repeats", async () => {
+    await renderRequest(EXPIRED_REQUEST);
+
+    expect(screen.getByText("Rua Treze de Maio, 820")).toBeOnTheScreen();
+  });
+
   it("returns to the search after a retry", async () => {
     await renderRequest(EXPIRED_REQUEST, RETRY_STUBS);
 
