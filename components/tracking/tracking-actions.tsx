@@ -53,7 +53,8 @@ export function TrackingActions({ request }: { request: ServiceRequest }): React
           onPress={() => navigateTo({ name: "RequestDetail", params })}
         />
       </View>
-      {pixPayload ? <CopyPixButton payload={pixPayload} /> : null}
+      {/* Until the service starts the job can be cancelled, and Pisca cannot return a payment. */}
+      {status === "in_service" && pixPayload ? <CopyPixButton payload={pixPayload} /> : null}
       <View className="flex-row flex-wrap justify-around">
         {isCancellable(status) && (
           <CancelRequestButton request={request} label={t("tracking.cancel.action")} />

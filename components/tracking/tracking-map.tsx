@@ -36,7 +36,7 @@ export function TrackingMap({ request, focusRevision }: TrackingMapProps): React
   // The key leaves the position out, so that a ping never moves a map that the driver has panned.
   const focus = usePointsSnapshot(
     [...markers.map(({ coordinates }) => coordinates), ...(tracking?.route?.geometry ?? [])],
-    `${target.kind}:${markers.length}:${focusRevision}`,
+    `${request.status}:${markers.length}:${focusRevision}`,
   );
   return (
     <RouteMap

@@ -141,6 +141,15 @@ describe("map", () => {
     expect(screen.getByTestId("map").props.focus).toContainEqual(NEXT_POSITION);
   });
 
+  it("fits the truck again when it arrives", async () => {
+    const app = await renderRequest(EN_ROUTE_REQUEST);
+    await app.emit("pro:location", PING);
+
+    await changeRequest(app, createHiredRequest("arrived"));
+
+    expect(screen.getByTestId("map").props.focus).toContainEqual(NEXT_POSITION);
+  });
+
   it("fits the drop-off when the tow starts", async () => {
     const app = await renderRequest(EN_ROUTE_REQUEST);
 
@@ -205,6 +214,12 @@ describe("actions", () => {
     await press("Copy Pix code");
 
     expect(device.clipboard).toBe(PIX_FIELDS.pixPayload);
+  });
+
+  it("offers no Pix code before the service starts", async () => {
+    await renderRequest(createHiredRequest("en_route", PIX_FIELDS));
+
+    expect(screen.queryByText("Copy Pix code")).not.toBeOnTheScreen();
   });
 
   it("offers no Pix code when the professional has no key", async () => {
