@@ -14,10 +14,12 @@ export function ProgressBar({
   const { colors } = useTheme();
   return (
     <View className="h-1.5 overflow-hidden rounded-full bg-surfaceVariant">
-      <View
-        className="h-full min-w-1.5 rounded-full"
-        style={{ width: `${100 * fraction}%`, backgroundColor: colors[color] }}
-      />
+      {fraction > 0 && (
+        <View
+          className="h-full min-w-1.5 rounded-full"
+          style={{ width: `${100 * fraction}%`, backgroundColor: colors[color] }}
+        />
+      )}
     </View>
   );
 }

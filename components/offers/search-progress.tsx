@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ProgressBar } from "@/components/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useRemainingSeconds } from "@/hooks/use-server-time";
 import type { OfferList, ServiceRequest } from "@/lib/api/generated";
@@ -20,11 +21,8 @@ function SearchCountdown({ deadline }: { deadline: string }): ReactElement {
       aria-label={t("offers.timeLeft", { time })}
       className="flex-row items-center gap-3"
     >
-      <View className="h-1 flex-1 rounded-full bg-outline">
-        <View
-          className="h-1 rounded-full bg-primary"
-          style={{ width: `${(100 * seconds) / SEARCH_DURATION_SECONDS}%` }}
-        />
+      <View className="flex-1">
+        <ProgressBar fraction={seconds / SEARCH_DURATION_SECONDS} color="primary" />
       </View>
       <Text variant="bodyStrong" color="primaryText" isTabular isCompact>
         {time}
@@ -41,11 +39,9 @@ interface SearchProgressProps {
 export function SearchProgress({ request, offerList }: SearchProgressProps): ReactElement {
   const { t } = useTranslation();
   const { service, vehicle, route } = request;
-  const summary = [
-    t(`catalog.services.${service}`),
-    formatVehicleName(vehicle),
-    route && formatDistance(route.distanceKm, route.isEstimated),
-  ];
+  const detail = route
+    ? formatDistance(route.distanceKm, route.isEstimated)
+    : formatVehicleName(vehicle);
   return (
     <View className="-mt-2">
       <View className="flex-row gap-3">
@@ -56,7 +52,7 @@ export function SearchProgress({ request, offerList }: SearchProgressProps): Rea
           numberOfLines={1}
           isCompact
         >
-          {summary.filter(Boolean).join(" · ")}
+          {t(`catalog.services.${service}`)} · {detail}
         </Text>
         {offerList && offerList.notifiedCount > 0 && (
           <Text variant="small" color="onSurfaceVariant" isCompact>

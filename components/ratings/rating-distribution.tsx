@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ProgressBar } from "@/components/progress-bar";
 import { Stars } from "@/components/stars";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { useTheme } from "@/hooks/use-theme";
 import type { RatingPage } from "@/lib/api/generated";
 import { formatNumber, formatRating } from "@/lib/i18n/format";
 
@@ -15,7 +15,6 @@ export function RatingDistribution({
   page: RatingPage | undefined;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (!page?.ratingAverage) return null;
 
   const formatCount = (count: number): string =>
@@ -40,14 +39,8 @@ export function RatingDistribution({
             <Text variant="captionStrong" isTabular isCompact>
               {stars}
             </Text>
-            <View className="h-2 flex-1 overflow-hidden rounded-full bg-surfaceVariant">
-              <View
-                className="h-2 rounded-full"
-                style={{
-                  width: `${(100 * count) / page.ratingCount}%`,
-                  backgroundColor: colors.star,
-                }}
-              />
+            <View className="flex-1">
+              <ProgressBar fraction={count / page.ratingCount} color="star" />
             </View>
             <Text
               variant="caption"
