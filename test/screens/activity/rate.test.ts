@@ -54,13 +54,21 @@ describe("first rating", () => {
     expect(await screen.findByRole("alert")).toHaveTextContent("Choose an option.");
   });
 
-  it("opens Activity, which shows the rating", async () => {
+  it("opens Activity", async () => {
     const { api } = await completeJob();
     api.stub(createRequestStubs(createCompletedRequest({ rating: OWN_RATING })));
 
     await sendRating();
 
     expect(screen.getByRole("tab", { name: "Activity" })).toBeSelected();
+  });
+
+  it("shows the rating in Activity", async () => {
+    const { api } = await completeJob();
+    api.stub(createRequestStubs(createCompletedRequest({ rating: OWN_RATING })));
+
+    await sendRating();
+
     expect(screen.getByRole("img", { name: "4 stars" })).toBeOnTheScreen();
   });
 
@@ -73,12 +81,19 @@ describe("first rating", () => {
     expect(screen.getByRole("tab", { name: "Request" })).toBeSelected();
   });
 
-  it("shows a failure and keeps the comment", async () => {
+  it("shows why sending failed", async () => {
     await completeJob(NETWORK_ERROR);
 
     await sendRating();
 
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+  });
+
+  it("keeps the comment when sending fails", async () => {
+    await completeJob(NETWORK_ERROR);
+
+    await sendRating();
+
     expect(screen.getByLabelText("Comment")).toHaveDisplayValue("On time");
   });
 
