@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from "react";
 import { useSession } from "./use-session";
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   get(): Value | undefined;
   /** `undefined` removes the value. */
   set(value: Value | undefined): void;

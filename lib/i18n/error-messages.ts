@@ -3,7 +3,7 @@ import { i18n } from "./i18n";
 import { fieldErrors } from "./pt-br/field-errors";
 
 /** The message of a form schema's issue, or a code in the API's `fields`. */
-export type FieldErrorKey = keyof typeof fieldErrors;
+type FieldErrorKey = keyof typeof fieldErrors;
 
 function isFieldErrorKey(code: string): code is FieldErrorKey {
   return code in fieldErrors;

@@ -4,7 +4,7 @@ import type { Services } from "@/lib/services/services";
 import { SESSION_STORAGE_KEY } from "./storage-key";
 import { openUserScope, type UserScope } from "./user-scope";
 
-export type SessionEndReason = "signedOut" | "deleted" | "expired";
+type SessionEndReason = "signedOut" | "deleted" | "expired";
 
 export interface SessionState {
   session: Session | null;

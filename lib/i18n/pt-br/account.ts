@@ -5,7 +5,7 @@ export const account = {
   saved: "Dados salvos.",
   phone: {
     label: "Celular",
-    title: "Trocar de celular",
+    title: "Alterar celular",
     heading: "Qual é o novo número?",
     hint: "Hoje você entra com {{phone}}. Enviaremos um código para o novo número.",
     changed: "Celular alterado.",
@@ -36,7 +36,7 @@ export const account = {
   export: {
     title: "Baixar meus dados",
     heading: "Uma cópia de tudo",
-    hint: "Geramos um arquivo JSON com tudo o que o Pisca guarda sobre você. Salve no celular ou envie para onde quiser.",
+    hint: "Geramos um arquivo JSON com tudo o que o Pisca guarda sobre você. Salve no aparelho ou envie para onde quiser.",
     warning: "O arquivo tem seu CPF e seus endereços. Compartilhe com cuidado.",
     action: "Salvar ou compartilhar",
   },
@@ -45,7 +45,7 @@ export const account = {
     title: "Sair da conta?",
     message: "Os rascunhos deste aparelho serão apagados. Para voltar, basta um código por SMS.",
     unsentTaps:
-      "Há etapas de um serviço que ainda não foram enviadas. Se sair agora, elas se perdem.",
+      "Há etapas de um serviço que ainda não foram enviadas. Se sair agora, elas serão perdidas.",
     confirm: "Sair da conta",
   },
   deletion: {

@@ -17,7 +17,7 @@ export const activity = {
     cash: "Pago em dinheiro",
     debit: "Pago no débito",
     credit: "Pago no crédito",
-    pix: "Pago por Pix",
+    pix: "Pago com Pix",
   },
   timeline: "Histórico",
   reason: "Motivo: {{reason}}",

@@ -18,7 +18,7 @@ export const auth = {
   },
   role: {
     title: "Como você vai usar o Pisca?",
-    hint: "O cadastro é grátis. Não dá para mudar esta escolha depois.",
+    hint: "A conta é grátis. Não dá para mudar esta escolha depois.",
     driver: "Motorista",
     driverHint: "Quero pedir guincho ou socorro quando precisar.",
     professional: "Profissional",
@@ -33,6 +33,6 @@ export const auth = {
     cpf: "CPF",
     cpfHint: "Só você e a equipe do Pisca veem o seu CPF.",
     phone: "Celular confirmado",
-    finish: "Concluir cadastro",
+    finish: "Criar conta",
   },
 };

@@ -7,7 +7,7 @@ export const common = {
   next: "Continuar",
   retry: "Tentar de novo",
   loading: "Carregando",
-  openSettings: "Abrir ajustes",
+  openSettings: "Abrir configurações",
   clearSearch: "Limpar busca",
   copy: "Copiar",
   copied: "Copiado",

@@ -8,7 +8,7 @@ export const legal = {
       },
       price: {
         title: "O preço pode mudar?",
-        body: "Não. O valor da oferta é o que você paga. Se cobrarem a mais, abra o pedido e toque em Relatar problema.",
+        body: "Não. O valor da oferta é o que você paga. Se cobrarem a mais, abra o pedido e toque em Relatar um problema.",
       },
       payment: {
         title: "Como pago?",
@@ -66,7 +66,7 @@ export const legal = {
       },
       beforeHire: {
         title: "Antes de contratar",
-        body: "Os profissionais veem só o bairro, a cidade, o local aproximado em 500 m e o veículo sem a placa. Seu nome, celular, endereço e observações aparecem apenas para quem você contratar.",
+        body: "Os profissionais veem só o bairro, a cidade, o local com precisão de 500 m e o veículo sem a placa. Seu nome, celular, endereço e observações aparecem apenas para quem você contratar.",
       },
       duringJob: {
         title: "Quem vê o quê",

@@ -3,7 +3,7 @@ export const tracking = {
   dropoffIn: "Destino em {{minutes}}\u00A0min",
   arrived: "Chegou ao local",
   positionAge: "Localizado {{age}}",
-  noPosition: "Aguardando a posição",
+  noPosition: "Aguardando localização",
   checkPlate: "Confira a placa antes de o serviço começar.",
   recenter: "Centralizar o mapa",
   copyPix: "Copiar código Pix",
@@ -25,7 +25,7 @@ export const tracking = {
     dismiss: "Manter pedido",
   },
   close: {
-    hint: "Este serviço está parado há muito tempo. Se ele não vai continuar, você pode encerrar.",
+    hint: "Este serviço está parado há muito tempo. Se não for continuar, você pode encerrá-lo.",
     action: "Encerrar serviço parado",
     title: "Encerrar serviço",
     message: "O serviço fica como cancelado, sem pagamento registrado. A outra pessoa vê o motivo.",

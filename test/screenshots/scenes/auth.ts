@@ -45,6 +45,6 @@ export const scenes: Scene[] = [
   {
     name: "auth-profile-invalid",
     ...profileSetup,
-    prepare: (page) => tap(page, "Concluir cadastro"),
+    prepare: (page) => tap(page, "Criar conta"),
   },
 ];
