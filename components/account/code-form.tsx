@@ -100,8 +100,9 @@ export function CodeForm({
             onChangeText={(text) => {
               const code = text.replace(/\D/g, "");
               field.onChange(code);
-              if (code.length === VERIFICATION_CODE_LENGTH && code !== field.value && !isBusy)
+              if (code.length === VERIFICATION_CODE_LENGTH && code !== field.value && !isBusy) {
                 void submitForm();
+              }
             }}
             placeholder="••••••"
             inputMode="numeric"

@@ -46,8 +46,9 @@ export function DropoffMap({ header, pickup, pin }: DropoffMapProps): ReactEleme
   const isTooFar = route !== undefined && isRouteTooLong(route);
 
   function confirmDropoff(): void {
-    if (address)
+    if (address) {
       updateDropoff({ confirmed: createRequestLocation(pin, address, draft.dropoff.detail) });
+    }
   }
 
   return (

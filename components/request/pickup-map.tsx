@@ -60,8 +60,9 @@ export function PickupMap({
   const isAwaitingFix = isLocating && !draft.pickup.pin;
 
   function confirmPickup(): void {
-    if (address)
+    if (address) {
       updatePickup({ confirmed: createRequestLocation(pin, address, draft.pickup.detail) });
+    }
   }
 
   return (

@@ -20,8 +20,9 @@ export function CancelRequestButton({ request, label }: CancelRequestButtonProps
 
   /** The refetch after this conflict removes this button and its dialog, so a toast gives the reason. */
   function showConflictError(error: Error): void {
-    if (getErrorCode(error) === "cancellation_not_allowed")
+    if (getErrorCode(error) === "cancellation_not_allowed") {
       showToast(t("errors.cancellation_not_allowed"));
+    }
   }
 
   return (

@@ -34,8 +34,9 @@ function PositionAge({ measuredAt }: { measuredAt: string }): ReactElement {
 
 function formatHeadline(t: TFunction, status: RequestStatus, minutes: number | null): string {
   if (status === "arrived") return t("tracking.arrived");
-  if (minutes === null)
+  if (minutes === null) {
     return t(`activity.events.${status === "in_service" ? "in_service" : "hired"}`);
+  }
   return t(status === "in_service" ? "tracking.dropoffIn" : "tracking.arrivesIn", { minutes });
 }
 

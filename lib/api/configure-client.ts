@@ -18,8 +18,9 @@ export function configureApiClient(
 
   const { request, response } = client.instance.interceptors;
   const requestInterceptorId = request.use((config) => {
-    if (!onlineManager.isOnline())
+    if (!onlineManager.isOnline()) {
       throw new AxiosError("The device is offline", AxiosError.ERR_NETWORK, config);
+    }
     return config;
   });
   const responseInterceptorId = response.use(
@@ -31,8 +32,9 @@ export function configureApiClient(
     (error: AxiosError) => {
       // A late response to an earlier session must not end the current one.
       const isCurrentSession = error.config?.headers.Authorization === `Bearer ${getToken()}`;
-      if (isCurrentSession && getErrorCode(error) === "unauthenticated")
+      if (isCurrentSession && getErrorCode(error) === "unauthenticated") {
         void sessionStore.getState().endSession("expired");
+      }
       throw error;
     },
   );

@@ -52,10 +52,12 @@ export function formatDateTime(timestamp: string): string {
 /** "4 s ago", "3 min ago". Hermes has no Intl.RelativeTimeFormat. */
 export function formatAge(ageMs: number): string {
   if (ageMs < SECOND_MS) return i18n.t("common.age.now");
-  if (ageMs < MINUTE_MS)
+  if (ageMs < MINUTE_MS) {
     return i18n.t("common.age.seconds", { value: Math.floor(ageMs / SECOND_MS) });
-  if (ageMs < HOUR_MS)
+  }
+  if (ageMs < HOUR_MS) {
     return i18n.t("common.age.minutes", { value: Math.floor(ageMs / MINUTE_MS) });
+  }
   if (ageMs < DAY_MS) return i18n.t("common.age.hours", { value: Math.floor(ageMs / HOUR_MS) });
   return i18n.t("common.age.days", { count: Math.floor(ageMs / DAY_MS) });
 }

@@ -39,8 +39,9 @@ export function cacheRequest(queryClient: QueryClient, received: ServiceRequest)
     queryClient.setQueryData(ACTIVE_REQUEST_KEY, isActive ? request : null);
     const isSameJob = isActive && request.hiredOfferId === cached?.hiredOfferId;
     if (!isSameJob) queryClient.setQueryData(LAST_PING_KEY, null);
-    if (request.version !== cached?.version)
+    if (request.version !== cached?.version) {
       void queryClient.invalidateQueries({ queryKey: REQUEST_LIST_KEY });
+    }
   }
   return request;
 }

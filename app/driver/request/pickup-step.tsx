@@ -16,8 +16,9 @@ import type { Service } from "@/lib/api/generated";
 function AccessPrompt(): ReactElement {
   const { t } = useTranslation();
   const { access, requestAccess } = useLocationAccess();
-  if (access !== "undetermined")
+  if (access !== "undetermined") {
     return <LocationAccessNotice hint={t("request.pickup.searchInstead")} />;
+  }
 
   return (
     <EmptyState
@@ -91,8 +92,9 @@ export function PickupStep({
       </PlaceSearch>
     );
   }
-  if (!pin)
+  if (!pin) {
     return <LocatingView header={header} onSearch={() => updatePickup({ searchText: "" })} />;
+  }
   return (
     <PickupMap
       header={header}
