@@ -16,13 +16,15 @@ export function CancelJobButton({ requestId }: { requestId: string }): ReactElem
       showToast(t("jobs.cancel.done"));
     },
   });
+
+  function openDialog(): void {
+    cancelJob.reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <Button
-        label={t("jobs.cancel.action")}
-        variant="dangerText"
-        onPress={() => setIsConfirming(true)}
-      />
+      <Button label={t("jobs.cancel.action")} variant="dangerText" onPress={openDialog} />
       <ConfirmDialog
         isVisible={isConfirming}
         title={t("jobs.cancel.title")}

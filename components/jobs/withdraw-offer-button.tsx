@@ -16,13 +16,19 @@ export function WithdrawOfferButton({
   const { t } = useTranslation();
   const withdrawOffer = useDeclineRequestMutation(requestId, { onDeclined: onWithdrawn });
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function openDialog(): void {
+    withdrawOffer.reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
       <Button
         label={t("jobs.offer.withdraw")}
         variant="text"
         size="touchTarget"
-        onPress={() => setIsConfirming(true)}
+        onPress={openDialog}
       />
       <ConfirmDialog
         isVisible={isConfirming}

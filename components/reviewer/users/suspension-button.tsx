@@ -10,11 +10,19 @@ interface SuspensionButtonProps {
   action: SuspensionAction;
 }
 
+function SuspensionSheet({
+  userId,
+  action,
+  onClose,
+}: SuspensionButtonProps & { onClose(): void }): ReactElement {
+  const mutation = useSuspensionMutation(userId, action);
+  return <ReasonSheet decision={action} recordId={userId} mutation={mutation} onClose={onClose} />;
+}
+
 export function SuspensionButton({ userId, action }: SuspensionButtonProps): ReactElement {
   const { t } = useTranslation();
   // Fixed when the sheet opens, so that another reviewer's decision cannot reverse what it sends.
   const [sheetAction, setSheetAction] = useState<SuspensionAction | null>(null);
-  const mutation = useSuspensionMutation(userId, sheetAction ?? action);
   return (
     <>
       <Button
@@ -24,10 +32,9 @@ export function SuspensionButton({ userId, action }: SuspensionButtonProps): Rea
         onPress={() => setSheetAction(action)}
       />
       {sheetAction && (
-        <ReasonSheet
-          decision={sheetAction}
-          recordId={userId}
-          mutation={mutation}
+        <SuspensionSheet
+          userId={userId}
+          action={sheetAction}
           onClose={() => setSheetAction(null)}
         />
       )}

@@ -4,8 +4,9 @@ import type { Job } from "@/lib/api/generated";
 import { JOB_POLL_INTERVAL_MS } from "@/lib/jobs/polling";
 import { createCancelledJob, createJob, createJobStubs } from "@/test/fixtures/jobs";
 import { createTimestamp } from "@/test/fixtures/time";
+import { PROFESSIONAL } from "@/test/fixtures/users";
 import { pasteText, press } from "@/test/support/actions";
-import { createErrorReply } from "@/test/support/fake-api";
+import { createErrorReply, NETWORK_ERROR } from "@/test/support/fake-api";
 import { advanceTime, settle } from "@/test/support/render-app";
 import { pressAfterTapLock, renderJob } from "@/test/support/render-job";
 
@@ -60,6 +61,20 @@ describe("cancellation by the professional", () => {
     ).toBeOnTheScreen();
   });
 
+  it("does not show the error of an abandoned attempt", async () => {
+    await renderJob(createJob("en_route"), { api: { "POST /jobs/{id}/cancel": NETWORK_ERROR } });
+    await press("Details and options");
+    await press("Cancel job");
+    await press("Yes, cancel");
+    await screen.findByText(/Check your signal/);
+    await press("Keep job");
+
+    await press("Cancel job");
+    await settle();
+
+    expect(screen.queryByText(/Check your signal/)).not.toBeOnTheScreen();
+  });
+
   it("is not offered after arriving", async () => {
     await renderJob(createJob("arrived"));
 
@@ -96,6 +111,18 @@ describe("cancellation by someone else", () => {
     await receiveCancellation(createCancelledJob("reviewer", "Road closed"));
 
     expect(screen.getByText("Reason: Road closed")).toBeOnTheScreen();
+  });
+
+  it("shows the reason of a suspension that ends the job", async () => {
+    const { api, emit } = await renderJob(createJob("en_route"));
+    api.stub({
+      ...RELEASED_JOB_STUBS,
+      "GET /me": { ...PROFESSIONAL, suspensionReason: "Overcharging" },
+    });
+
+    await emit("account:changed");
+
+    expect(await screen.findByText("Reason: Overcharging")).toBeOnTheScreen();
   });
 
   it("is shown when it happened while the app was closed", async () => {
