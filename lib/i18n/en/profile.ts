@@ -22,7 +22,7 @@ export const profile: typeof source = {
     pix: "Accepted once you enter a key",
     pixKey: "Pix key",
     pixKeyPlaceholder: "Random, email, phone or CNPJ",
-    pixKeyHint: "Don't use your CPF. Only the driver who hires you sees it, during the job.",
+    pixKeyHint: "Don't use your CPF. Only the driver who hires you sees the key, during the job.",
   },
   instantQuotes: {
     title: "Instant quotes",

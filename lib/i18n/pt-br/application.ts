@@ -29,7 +29,7 @@ export const application = {
     business: {
       label: "Dados",
       title: "Quem presta o serviço?",
-      message: "O nome aparece nas suas ofertas. O documento, só para nossos analistas.",
+      message: "O nome aparece nas suas ofertas. Só nossos analistas veem o CPF ou CNPJ.",
     },
     truck: {
       label: "Caminhão",

@@ -7,14 +7,14 @@ export const jobs = {
     online: "Você está online",
     offline: "Você está offline",
     receiving: "Recebendo pedidos próximos",
-    onJob: "Ocupado com um serviço",
+    onJob: "Com um serviço em andamento",
     unreachable: "Sem receber pedidos agora",
     off: "Ative para receber pedidos",
     locationHint: "Sem localização, você não recebe pedidos.",
     underReview: "Você poderá ficar online assim que o cadastro for aprovado.",
   },
   sharing: {
-    title: "Pisca está compartilhando sua localização",
+    title: "O Pisca está compartilhando sua localização",
     body: "Só enquanto você está online ou em um serviço.",
   },
   price: {
@@ -39,7 +39,7 @@ export const jobs = {
     others_other: "Mais {{count}} pedidos",
     next: "Ver próximo pedido",
     emptyTitle: "Nenhum pedido aguardando",
-    emptyMessage: "Cada pedido dura 60 segundos.",
+    emptyMessage: "Você tem 60 segundos para responder a cada pedido.",
     closed: {
       expired: "O tempo para responder acabou.",
       taken: "Este pedido não está mais disponível.",
@@ -90,7 +90,7 @@ export const jobs = {
   },
   payment: {
     title: "Pagamento",
-    amountDue: "Cobre o preço fechado",
+    amountDue: "Preço fechado a receber",
     question: "Como o motorista pagou?",
     confirm: "Confirmar recebimento",
     changeMethod: "Trocar forma de pagamento",
@@ -111,6 +111,6 @@ export const jobs = {
   detail: {
     title: "Serviço",
     calculation: "Cálculo do preço",
-    rating: "Avaliação do motorista",
+    rating: "Avaliação recebida",
   },
 };

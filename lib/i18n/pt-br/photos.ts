@@ -13,7 +13,8 @@ export const photos = {
   retry: "Reenviar foto",
   pickFailures: {
     denied: "Sem acesso à câmera. Toque em Tirar foto e permita, ou escolha da galeria.",
-    blocked: "A câmera está bloqueada para o Pisca. Libere nos ajustes ou escolha da galeria.",
+    blocked:
+      "A câmera está bloqueada para o Pisca. Libere nas configurações ou escolha da galeria.",
     failed: "Não foi possível abrir a foto. Tente de novo ou escolha outra.",
   },
   close: "Fechar foto",

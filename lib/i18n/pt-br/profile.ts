@@ -26,7 +26,7 @@ export const profile = {
     title: "Oferta automática",
     on: "Ativada",
     off: "Desativada",
-    switchLabel: "Ofertar sem tocar",
+    switchLabel: "Ofertar automaticamente",
     description: "Enviamos seu preço na hora, enquanto você dirige",
     maxPickup: "Distância máxima até o veículo",
     maxTow: "Distância máxima de reboque",
@@ -38,7 +38,7 @@ export const profile = {
     },
     lockedWheels: {
       title: "Rodas travadas",
-      description: "Se o veículo não roda, sempre perguntamos antes.",
+      description: "Se as rodas não giram, sempre perguntamos antes.",
     },
   },
 };

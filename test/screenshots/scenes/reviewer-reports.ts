@@ -59,7 +59,7 @@ export const scenes: Scene[] = [
     name: "reviewer-report-parties",
     ...detail,
     prepare: (page) =>
-      page.getByText("Conta relatada").evaluate((heading) => heading.scrollIntoView()),
+      page.getByText("Sobre quem é o relato").evaluate((heading) => heading.scrollIntoView()),
   },
   { name: "reviewer-report-decided", ...detail, api: { [DETAIL_ROUTE]: RESOLVED_REPORT_DETAIL } },
   {
