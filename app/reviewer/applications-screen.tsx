@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ApplicationCard } from "@/components/reviewer/applications/application-card";
-import { EmptyState } from "@/components/ui/empty-state";
+import { QueueEmptyState } from "@/components/reviewer/queue-empty-state";
 import { TabHeader } from "@/components/ui/header";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListScreen } from "@/components/ui/screen";
@@ -28,17 +28,11 @@ export function ApplicationsScreen(): ReactElement {
         getKey={(application) => application.id}
         renderItem={(application) => <ApplicationCard application={application} />}
         emptyState={
-          <EmptyState
+          <QueueEmptyState
+            query={query}
             picture="check-all"
-            color="success"
             title={t("reviewer.applications.empty.title")}
             message={t("reviewer.applications.empty.message")}
-            action={{
-              label: t("reviewer.refresh"),
-              variant: "secondary",
-              isBusy: query.isFetching,
-              onPress: query.refetch,
-            }}
           />
         }
       />

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { QueueEmptyState } from "@/components/reviewer/queue-empty-state";
 import { ReportSummaryCard } from "@/components/reviewer/reports/report-summary-card";
 import { Chip } from "@/components/ui/chip";
-import { EmptyState } from "@/components/ui/empty-state";
 import { TabHeader } from "@/components/ui/header";
 import { PagedList } from "@/components/ui/paged-list";
 import { ListScreen } from "@/components/ui/screen";
@@ -44,17 +44,11 @@ export function ReportsScreen(): ReactElement {
         getKey={(report) => report.id}
         renderItem={(report) => <ReportSummaryCard report={report} />}
         emptyState={
-          <EmptyState
+          <QueueEmptyState
+            query={query}
             picture="flag-checkered"
-            color="success"
             title={t(`reviewer.reports.${selectedStatus}.emptyTitle`)}
             message={t(`reviewer.reports.${selectedStatus}.emptyMessage`)}
-            action={{
-              label: t("reviewer.refresh"),
-              variant: "secondary",
-              isBusy: query.isFetching,
-              onPress: query.refetch,
-            }}
           />
         }
       />

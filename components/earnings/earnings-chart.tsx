@@ -54,7 +54,7 @@ export function EarningsChart({
       >
         <DailyBars
           days={days}
-          today={earnings.today.days[0]?.date}
+          highlightedDate={earnings.today.days[0]?.date}
           color={colors.tertiary}
           height={CHART_HEIGHT}
         />

@@ -29,7 +29,7 @@ function TodayCard({ earnings: { today, last7Days } }: { earnings: Earnings }): 
           <View className="w-28">
             <DailyBars
               days={last7Days.days}
-              today={today.days[0]?.date}
+              highlightedDate={today.days[0]?.date}
               color={fixedColors.white}
               height={60}
             />

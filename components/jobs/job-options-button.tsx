@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { JobReports } from "@/components/reports/job-reports";
-import { RouteSummary } from "@/components/route-summary";
+import { AddressSummary } from "@/components/route-summary";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
@@ -14,7 +14,6 @@ import { PriceCalculationRow } from "./price-calculation-row";
 export function JobOptionsButton({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { pickup, dropoff } = job;
   return (
     <>
       <IconButton
@@ -25,12 +24,7 @@ export function JobOptionsButton({ job }: { job: Job }): ReactElement {
       />
       <Sheet isVisible={isOpen} title={t("jobs.active.options")} onClose={() => setIsOpen(false)}>
         <Card className="gap-3">
-          {pickup && (
-            <RouteSummary
-              pickup={{ title: pickup.address, subtitle: pickup.area }}
-              dropoff={dropoff && { title: dropoff.address, subtitle: dropoff.area }}
-            />
-          )}
+          {job.pickup && <AddressSummary pickup={job.pickup} dropoff={job.dropoff} />}
           <PriceCalculationRow job={job} />
         </Card>
         <JobReports requestId={job.id} />

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { FieldError } from "@/components/ui/field-error";
-import { IconTile } from "@/components/ui/icon-tile";
 import { Notice } from "@/components/ui/notice";
 import { Text } from "@/components/ui/text";
 import { usePhotoUpload } from "@/hooks/use-documents";
@@ -10,40 +9,9 @@ import { useServices } from "@/hooks/use-runtime";
 import type { DocumentKind } from "@/lib/api/generated";
 import { translateError } from "@/lib/i18n/error-messages";
 import { createUploadedPhoto, type Photo } from "@/lib/photos";
+import { AddPhotoButton } from "./add-photo-button";
 import { PhotoRow } from "./photo-row";
 import { PhotoSourceSheet } from "./photo-source-sheet";
-
-interface AddPhotoButtonProps {
-  label: string;
-  hint?: string;
-  isInvalid: boolean;
-  onPress(): void;
-}
-
-function AddPhotoButton({ label, hint, isInvalid, onPress }: AddPhotoButtonProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Pressable
-      role="button"
-      aria-label={t("photos.addTo", { label })}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      className={`flex-row items-center gap-3 rounded-control border border-dashed bg-surface p-3.5 active:opacity-70 ${isInvalid ? "border-error" : "border-onSurfaceVariant/50"}`}
-    >
-      <IconTile icon="camera-plus" />
-      <View className="flex-1">
-        <Text variant="bodyStrong" color="primaryText">
-          {t("photos.add")}
-        </Text>
-        {hint ? (
-          <Text variant="small" color="onSurfaceVariant">
-            {hint}
-          </Text>
-        ) : null}
-      </View>
-    </Pressable>
-  );
-}
 
 interface PhotoFieldProps {
   label: string;

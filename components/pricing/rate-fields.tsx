@@ -21,21 +21,10 @@ export function RateFields({ service, control }: RateFieldsProps): ReactElement 
   } as const;
   return (
     <>
-      <FormTextField
-        name="baseFee"
-        label={t("pricing.baseFee")}
-
-        {...amountProps}
-      />
+      <FormTextField name="baseFee" label={t("pricing.baseFee")} {...amountProps} />
       {service === "tow" && (
-        <FormTextField
-          name="perKm"
-          label={t("pricing.perKm")}
-
-          {...amountProps}
-        />
+        <FormTextField name="perKm" label={t("pricing.perKm")} {...amountProps} />
       )}
-
       <FormTextField
         name="heavySurcharge"
         label={t("pricing.heavySurcharge")}

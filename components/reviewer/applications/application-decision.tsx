@@ -27,7 +27,7 @@ export function ApplicationDecision({
   const approval = useApproveApplicationMutation(profile);
   const rejection = useRejectApplicationMutation(profile);
   const [openPrompt, setOpenPrompt] = useState<"duplicate" | "reason" | null>(null);
-  const { error } = approval.submittedAt > rejection.submittedAt ? approval : rejection;
+  const latestDecision = approval.submittedAt > rejection.submittedAt ? approval : rejection;
 
   function approveApplication(): void {
     setOpenPrompt(null);
@@ -39,10 +39,10 @@ export function ApplicationDecision({
     });
   }
 
-  if (profile.status !== "pending") return <ErrorNotice error={error} />;
+  if (profile.status !== "pending") return <ErrorNotice error={latestDecision.error} />;
   return (
     <>
-      {openPrompt === null && <ErrorNotice error={error} />}
+      {openPrompt === null && <ErrorNotice error={latestDecision.error} />}
       <View className="flex-row gap-3">
         <Button
           label={t("reviewer.applications.reject")}

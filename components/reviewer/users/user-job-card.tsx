@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ReasonSheet } from "@/components/reviewer/reason-sheet";
 import { RecordAge } from "@/components/reviewer/record-age";
 import { ReviewedJobRow } from "@/components/reviewer/reviewed-job-row";
-import { RouteSummary } from "@/components/route-summary";
+import { AddressSummary } from "@/components/route-summary";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { DetailRow } from "@/components/ui/detail-row";
@@ -20,7 +20,6 @@ function ActiveJobDetails({ job }: { job: ReviewedJob }): ReactElement {
   const mutation = useCloseJobAsReviewerMutation(job.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const showToast = useToast();
-  const { pickup, dropoff } = job;
 
   function reportEndedJob(error: Error): void {
     // The refetch removes an ended job's card, and with it the sheet that shows the error.
@@ -33,12 +32,7 @@ function ActiveJobDetails({ job }: { job: ReviewedJob }): ReactElement {
         label={t("reviewer.jobs.lastChange")}
         value={<RecordAge timestamp={job.statusChangedAt} />}
       />
-      {pickup && (
-        <RouteSummary
-          pickup={{ title: pickup.address, subtitle: pickup.area }}
-          dropoff={dropoff && { title: dropoff.address, subtitle: dropoff.area }}
-        />
-      )}
+      {job.pickup && <AddressSummary pickup={job.pickup} dropoff={job.dropoff} />}
       <Button
         label={t("reviewer.decisions.closeJob.title")}
         icon="stop-circle-outline"

@@ -116,6 +116,7 @@ describe("uploading", () => {
     const slowPick = new Promise((resolve) =>
       setTimeout(resolve, SLOW_UPLOAD_MS + SECOND_MS, PICKED_IMAGE),
     );
+    // The fake picker resolves with this value, so a promise in its place delays the pick.
     device.state.setState({ imagePickResult: Object.assign(slowPick, PICKED_IMAGE) });
 
     await takePhoto("Truck photos");

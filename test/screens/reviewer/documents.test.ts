@@ -44,13 +44,21 @@ describe("the viewer", () => {
     expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
   });
 
-  it("closes on Android Back and leaves the application open", async () => {
+  it("closes on Android Back", async () => {
     await openLicence();
 
     await pressAndroidBack();
     await settle();
 
     expect(screen.queryByTestId("zoomable-photo")).not.toBeOnTheScreen();
+  });
+
+  it("leaves the application open on Android Back", async () => {
+    await openLicence();
+
+    await pressAndroidBack();
+    await settle();
+
     expect(screen.getByRole("button", { name: "Approve" })).toBeOnTheScreen();
   });
 });
