@@ -58,14 +58,17 @@ export function MapScreen({
           </View>
         </View>
       </View>
-      <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom }}>
+      <View
+        className="shrink rounded-t-sheet border-t border-outline bg-surface"
+        style={{ paddingBottom: insets.bottom }}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-4 pb-3 pt-5"
+          contentContainerClassName="gap-3 px-4 pb-1 pt-4"
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
+        {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );

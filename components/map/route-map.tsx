@@ -7,7 +7,8 @@ import type { Coordinates } from "@/lib/api/generated";
 import { MAP_MARKER_SIZE, type MapViewProps } from "@/lib/services/map-view";
 import { isPin, MapMarkerView, type MarkerKind } from "./map-marker-view";
 
-const FOCUS_MARGIN = 32;
+const SIDE_MARGIN = 48;
+const BOTTOM_MARGIN = 32;
 const PIN_ANCHOR = { x: 0.5, y: 0.92 };
 const DISC_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -54,9 +55,9 @@ export function RouteMap({
   const focusPadding = useMemo(
     () => ({
       top: top + MAP_MARKER_SIZE,
-      right: FOCUS_MARGIN,
-      bottom: bottom + FOCUS_MARGIN,
-      left: FOCUS_MARGIN,
+      right: SIDE_MARGIN,
+      bottom: bottom + BOTTOM_MARGIN,
+      left: SIDE_MARGIN,
     }),
     [top, bottom],
   );

@@ -35,10 +35,10 @@ function SheetContent({
         </Text>
         <IconButton icon="close" accessibilityLabel={t("common.close")} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-3">
         {children}
       </ScrollView>
-      {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
+      {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
     </View>
   );
 }

@@ -22,8 +22,8 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           visible
           duration={TOAST_DURATION_MS}
           onDismiss={() => setMessage(null)}
-          // Below the header, where it covers neither Back nor the main action.
-          wrapperStyle={{ top: insets.top + sizes.touchTarget, bottom: undefined }}
+          // At the top, so that it never covers the main action. Taps pass through it to Back.
+          wrapperStyle={{ top: insets.top, bottom: undefined }}
           style={{ borderRadius: radii.control, marginHorizontal: sizes.screenMargin }}
           pointerEvents="none"
         >

@@ -40,12 +40,19 @@ async function fulfillFromStubs(route: Route, api: FakeApi) {
 function trackRendering(page: Page) {
   const mapResponses: Promise<unknown>[] = [];
   page.on("request", (request) => {
-    if (request.url().includes("/dev/map")) mapResponses.push(request.response().catch(() => null));
+    if (request.url().includes("/dev/map"))
+      mapResponses.push(
+        request
+          .response()
+          .then((response) => response?.body())
+          .catch(() => null),
+      );
   });
   return async () => {
     do {
       await Promise.all(mapResponses.splice(0));
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
     } while (mapResponses.length > 0);
   };
 }

@@ -25,8 +25,10 @@ function createLayers(
   { land, boundaries, roads, labels }: Geography,
   colorScheme: ColorScheme,
   renderer: Renderer,
+  zoom: number,
 ): LayerGroup {
   const colors = mapColorsByScheme[colorScheme];
+  const roadWeight = Math.max(1.5, 2 * (zoom - 12.5));
   const listRoadLines = (level: string): [number, number][][] =>
     roads
       .filter((road) => road.level === level)
@@ -45,13 +47,13 @@ function createLayers(
       renderer,
       interactive: false,
       color: colors.minorRoad,
-      weight: 1.5,
+      weight: roadWeight / 2,
     }),
     polyline(listRoadLines("major"), {
       renderer,
       interactive: false,
       color: colors.majorRoad,
-      weight: 3,
+      weight: roadWeight,
     }),
     ...labels.map(({ name, lat, lng }) => {
       const html = Object.assign(document.createElement("span"), { textContent: name });
@@ -97,7 +99,8 @@ export function GeographyLayer({
   useEffect(() => {
     const colors = mapColorsByScheme[colorScheme];
     map.getContainer().style.setProperty("background", geography ? colors.water : colors.land);
-    const layers = geography && createLayers(geography, colorScheme, renderer).addTo(map);
+    const layers =
+      geography && createLayers(geography, colorScheme, renderer, map.getZoom()).addTo(map);
     return () => void layers?.remove();
   }, [map, geography, colorScheme, renderer]);
 
