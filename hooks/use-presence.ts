@@ -8,7 +8,7 @@ import {
 import { getPresence, type PresenceInput, savePresence } from "@/lib/api/generated";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/api/query-options";
 
-const availabilityQuery = queryOptions({
+export const availabilityQuery = queryOptions({
   ...PERSISTED_QUERY_OPTIONS,
   queryKey: ["presence"],
   queryFn: async () => (await getPresence()).data.isOnline,

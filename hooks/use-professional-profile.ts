@@ -16,6 +16,7 @@ import {
   submitApplication,
 } from "@/lib/api/generated";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/api/query-options";
+import { availabilityQuery } from "./use-presence";
 
 const PROFILE_KEY = ["professional-profile"];
 
@@ -31,14 +32,16 @@ export function useProfessionalProfileQuery(): UseQueryResult<ProfessionalProfil
 }
 
 function useProfileMutation<Body>(
-  save: (options: { body: Body }) => Promise<{ data: ProfessionalProfile }>,
+  sendChange: (options: { body: Body }) => Promise<{ data: ProfessionalProfile }>,
 ): ProfileMutation<Body> {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (body) => (await save({ body })).data,
+    mutationFn: async (body) => (await sendChange({ body })).data,
     async onSuccess(profile) {
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, profile);
+      // The server takes a professional who returns to review offline, and sends no event for it.
+      if (profile.status === "pending") void queryClient.invalidateQueries(availabilityQuery);
     },
   });
 }

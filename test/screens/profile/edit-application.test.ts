@@ -1,18 +1,20 @@
 import { screen } from "@testing-library/react-native";
 import type { ProfessionalProfile } from "@/lib/api/generated";
+import { createOnlineStubs, DEFAULT_JOB_STUBS } from "@/test/fixtures/jobs";
 import { createProfessionalProfile, createProfileStubs } from "@/test/fixtures/profile";
 import { PROFESSIONAL } from "@/test/fixtures/users";
 import { pasteText, press } from "@/test/support/actions";
+import type { ApiStubs } from "@/test/support/fake-api";
 import { renderApp, settle } from "@/test/support/render-app";
 
 const SUBMIT_ROUTE = "PUT /me/professional/application";
 const REJECTED = { status: "rejected", rejectReason: "The plate differs." } as const;
 
-function openApplication(profile: Partial<ProfessionalProfile> = {}) {
+function openApplication(profile: Partial<ProfessionalProfile> = {}, api: ApiStubs = {}) {
   return renderApp({
     user: PROFESSIONAL,
     open: { name: "Application" },
-    api: { ...createProfileStubs(profile), [SUBMIT_ROUTE]: createProfessionalProfile() },
+    api: { ...createProfileStubs(profile), [SUBMIT_ROUTE]: createProfessionalProfile(), ...api },
   });
 }
 
@@ -64,6 +66,21 @@ describe("after approval", () => {
     await settle();
 
     expect(api.listCalls(SUBMIT_ROUTE)).toMatchObject([{ body: { truckPlate: "ABC1234" } }]);
+  });
+
+  it("stops sharing the location on returning to review", async () => {
+    const { api, device } = await openApplication({}, createOnlineStubs());
+    api.stub({
+      ...DEFAULT_JOB_STUBS,
+      [SUBMIT_ROUTE]: createProfessionalProfile({ status: "pending" }),
+    });
+    await changePlate("ABC-1234");
+    await press("Save");
+
+    await press("Yes, submit");
+    await settle();
+
+    expect(device.isTrackingLocation).toBe(false);
   });
 
   it("saves a change of services with no warning", async () => {
