@@ -74,7 +74,7 @@ export function PaymentView({
     >
       <Card className="items-center gap-3">
         <View className="items-center">
-          <Text variant="small" color="onSurfaceVariant">
+          <Text variant="small" color="onSurfaceVariant" className="text-center">
             {t("jobs.payment.amountDue")}
           </Text>
           <Text variant="hero" isCompact>
