@@ -45,7 +45,7 @@ export function Button({
   const { background, color } = VARIANTS[variant];
   return (
     <View
-      className={`overflow-hidden rounded-control ${background} ${isDisabled ? "opacity-40" : ""} ${className}`}
+      className={`justify-center overflow-hidden rounded-control ${background} ${isDisabled ? "opacity-40" : ""} ${className}`}
     >
       <TouchableRipple
         role="button"
@@ -53,7 +53,7 @@ export function Button({
         aria-busy={isBusy}
         disabled={isDisabled || isBusy}
         onPress={() => onPress()}
-        style={{ minHeight: sizes[size], flexGrow: 1, justifyContent: "center" }}
+        style={{ minHeight: sizes[size], justifyContent: "center" }}
       >
         <View className="flex-row items-center justify-center gap-2 px-3 py-2">
           {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}

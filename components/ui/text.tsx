@@ -6,7 +6,7 @@ import { type ColorName, typography } from "@/theme.config";
 export const MAX_FONT_SCALE = 2;
 const COMPACT_MAX_FONT_SCALE = 1.2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   /** For text in a shape of fixed size, such as a plate or a tab: it scales only slightly. */
