@@ -11,7 +11,7 @@ export interface PreviewOptions {
 }
 
 /** For browser tests and the developer console. */
-export interface PreviewControls {
+interface PreviewControls {
   device: FakeDevice;
   fakeRealtime: FakeRealtimeClient;
   isReady(): boolean;

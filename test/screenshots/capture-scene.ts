@@ -1,20 +1,22 @@
 import { join } from "node:path";
 import type { Browser, Page, Route } from "@playwright/test";
 import { createPreviewPage, PHONE_VIEWPORT } from "@/test/browser/support/preview-page";
+import { GEOGRAPHY } from "@/test/fixtures/geography";
 import { START_TIME } from "@/test/fixtures/time";
 import { createFakeApi } from "@/test/support/app-setup";
 import type { FakeApi } from "@/test/support/fake-api";
 import type { Scene } from "./scene";
 
+const STUBBED_API_URL = "http://api.test";
 const ANIMATION_DURATION_MS = 450;
 const PHONE = { viewport: PHONE_VIEWPORT, insets: { top: 44, bottom: 24 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
-export interface CaptureOptions {
+interface CaptureOptions {
   browser: Browser;
   previewUrl: string;
-  /** Serves only the map's geography; the scene stubs every other route. */
-  apiUrl: string;
+  /** A development server whose database supplies the map, in place of the fixture streets. */
+  mapServerUrl?: string;
   outputDirectory: string;
 }
 
@@ -77,8 +79,9 @@ function doubleFontSize(page: Page) {
 
 export async function captureScene(
   scene: Scene,
-  { browser, previewUrl, apiUrl, outputDirectory }: CaptureOptions,
+  { browser, previewUrl, mapServerUrl, outputDirectory }: CaptureOptions,
 ) {
+  const apiUrl = mapServerUrl ?? STUBBED_API_URL;
   const api = createFakeApi(scene);
   const options = {
     apiUrl,
@@ -113,6 +116,8 @@ export async function captureScene(
       (route) => fulfillFromStubs(route, api),
     );
     await page.route(`${apiUrl}/dev/sms*`, (route) => route.fulfill({ status: 404 }));
+    if (!mapServerUrl)
+      await page.route(`${apiUrl}/dev/map*`, (route) => route.fulfill({ json: GEOGRAPHY }));
     // Keeps a development server's hot reload from restarting the scene.
     await page.routeWebSocket(/./, () => undefined);
     await page.goto(previewUrl, { timeout: 180_000 });

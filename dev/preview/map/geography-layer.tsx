@@ -13,6 +13,9 @@ import { useEffect, useState } from "react";
 import { useMap } from "react-leaflet";
 import { type ColorScheme, mapColorsByScheme } from "@/theme.config";
 
+// The bundled data has only highways and district names, so a closer view of it is blank.
+const MAX_ZOOM_WITHOUT_STREETS = 12.5;
+
 /** The response of the development server's GET /dev/map. */
 interface Geography {
   land: Geometry | null;
@@ -95,6 +98,13 @@ export function GeographyLayer({
       map.off("moveend", loadGeography);
     };
   }, [map, apiUrl]);
+
+  useEffect(() => {
+    const hasNoStreets = geography?.roads.every(({ level }) => level === "major");
+    if (hasNoStreets && map.getZoom() > MAX_ZOOM_WITHOUT_STREETS + 1) {
+      map.setZoom(MAX_ZOOM_WITHOUT_STREETS, { animate: false });
+    }
+  }, [map, geography]);
 
   useEffect(() => {
     const colors = mapColorsByScheme[colorScheme];
