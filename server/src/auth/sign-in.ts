@@ -13,25 +13,34 @@ const INHERITED_SUSPENSION_REASONS: Record<Locale, string> = {
   en: "This number belonged to a suspended account.",
 };
 
-/** A new account takes over the suspension that a deleted account left on `phone`. */
 async function findOrCreateUser(
-  transaction: TransactionContext,
+  { database, clock }: TransactionContext,
   phone: string,
   locale: Locale,
 ): Promise<UserRow> {
-  const { database, config, clock } = transaction;
-  const { rowCount } = await database
-    .delete(suspendedPhones)
-    .where(eq(suspendedPhones.phoneHash, hashWithSecret(config.HASH_SECRET, phone)));
-  const suspensionReason = rowCount === 1 ? INHERITED_SUSPENSION_REASONS[locale] : null;
-
   return getSingleRow(
     await database
       .insert(users)
-      .values({ phone, locale, suspensionReason, createdAt: clock.now() })
+      .values({ phone, locale, createdAt: clock.now() })
       .onConflictDoUpdate({ target: users.phone, set: { phone } })
       .returning(),
   );
+}
+
+/** Moves to `user` the suspension that a deleted account left on `phone`, if there is one. */
+async function inheritSuspension(
+  { database, config }: TransactionContext,
+  user: UserRow,
+  phone: string,
+): Promise<UserRow> {
+  const { rowCount } = await database
+    .delete(suspendedPhones)
+    .where(eq(suspendedPhones.phoneHash, hashWithSecret(config.HASH_SECRET, phone)));
+  if (rowCount === 0) return user;
+
+  const suspensionReason = INHERITED_SUSPENSION_REASONS[user.locale];
+  await database.update(users).set({ suspensionReason }).where(eq(users.id, user.id));
+  return { ...user, suspensionReason };
 }
 
 export async function signIn(
@@ -40,7 +49,9 @@ export async function signIn(
 ): Promise<{ token: string; user: UserRow }> {
   await consumeVerificationCode(context, phone, code);
   return runInTransaction(context, async (transaction) => {
-    const user = await findOrCreateUser(transaction, phone, locale);
+    // The insert waits for a simultaneous deletion, so only a later query sees what that leaves.
+    const account = await findOrCreateUser(transaction, phone, locale);
+    const user = await inheritSuspension(transaction, account, phone);
     return { token: await createSession(transaction, user.id), user };
   });
 }

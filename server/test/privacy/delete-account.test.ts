@@ -1,6 +1,8 @@
-import { describe, expect, it } from "vitest";
+import type { Test } from "supertest";
+import { describe, expect, it, vi } from "vitest";
 import { createSession } from "../../src/auth/sessions";
-import { ERASURE_DELAY_MS } from "../../src/privacy/delete-account";
+import { runInTransaction } from "../../src/core/database/transaction";
+import { deleteAccount, ERASURE_DELAY_MS } from "../../src/privacy/delete-account";
 import { createHttpClient } from "../support/http-client";
 import {
   createRequestWithOffer,
@@ -8,7 +10,7 @@ import {
   createTestRequest,
   listOffers,
 } from "../support/requests";
-import { signInByPhone } from "../support/sign-in";
+import { requestCode, signInByPhone, verifyCode } from "../support/sign-in";
 import { connectSocket } from "../support/socket-client";
 import { server } from "../support/test-server";
 import { createTestDriver } from "../support/users";
@@ -76,5 +78,43 @@ describe("DELETE /me", () => {
     const { user } = await signInByPhone(phone);
 
     expect(user.suspensionReason).toEqual(expect.any(String));
+  });
+});
+
+describe("the number of a suspended account whose deletion is in progress", () => {
+  async function hasBlockedQuery() {
+    const { rowCount } = await server.pool.query(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  }
+
+  /** Commits the deletion once the request waits for its lock. */
+  async function sendDuringDeletion(request: Test) {
+    const driver = await createTestDriver({ phone, suspensionReason: "Pedidos falsos" });
+    const { pendingResponse } = await runInTransaction(server.context, async (transaction) => {
+      await deleteAccount(transaction, driver.id);
+      const pendingResponse = request.then();
+      await vi.waitUntil(hasBlockedQuery, 15_000);
+      return { pendingResponse };
+    });
+    return pendingResponse;
+  }
+
+  it("passes the suspension on to a simultaneous sign-in", async () => {
+    const code = await requestCode(phone);
+
+    const response = await sendDuringDeletion(verifyCode(phone, code));
+
+    expect(response.body.user.suspensionReason).toEqual(expect.any(String));
+  });
+
+  it("is refused to a simultaneous phone change", async () => {
+    const otherDriver = await createTestDriver();
+    const code = await requestCode(phone);
+
+    const response = await sendDuringDeletion(otherDriver.put("/me/phone", { phone, code }));
+
+    expect(response.body.code).toBe("phone_in_use");
   });
 });
