@@ -13,3 +13,7 @@ export const systemClock: Clock = { now: () => new Date() };
 export function addMilliseconds(date: Date, durationMs: number): Date {
   return new Date(date.getTime() + durationMs);
 }
+
+export function getEarlierTime(first: Date, second: Date): Date {
+  return first < second ? first : second;
+}

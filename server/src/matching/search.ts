@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 import { z } from "zod";
-import { addMilliseconds, MINUTE_MS, SECOND_MS } from "../core/clock";
+import { addMilliseconds, getEarlierTime, MINUTE_MS, SECOND_MS } from "../core/clock";
 import type { TransactionContext } from "../core/database/transaction";
 import { enqueueJob } from "../core/jobs/define-job";
 import { closeOpenOffers } from "../offers/close-offers";
@@ -40,7 +40,7 @@ export function buildNextSearch(
 }
 
 export function limitToSearchDeadline({ searchExpiresAt }: RequestRow, time: Date): Date {
-  return time < searchExpiresAt ? time : searchExpiresAt;
+  return getEarlierTime(time, searchExpiresAt);
 }
 
 /** A search is over at its deadline, even when the expiry job runs late. */

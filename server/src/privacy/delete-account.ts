@@ -10,7 +10,7 @@ import { findActiveRequest } from "../requests/find-requests";
 import { takeOffline } from "../tracking/presence";
 import { suspendedPhones, users } from "../users/tables";
 import { lockUser } from "../users/users";
-import { eraseUserJob } from "./erase-user";
+import { eraseUserJob } from "./erasure-job";
 
 /** Lets a write that passed its access check before the deletion, such as an upload, finish first. */
 export const ERASURE_DELAY_MS = 5 * MINUTE_MS;

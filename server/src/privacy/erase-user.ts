@@ -1,9 +1,7 @@
 import { eq, inArray, or, sql } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
-import { z } from "zod";
 import type { AppContext } from "../context";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
-import { defineJobHandler } from "../core/jobs/define-job";
 import { deleteDocuments } from "../documents/documents";
 import { documents } from "../documents/tables";
 import { professionalProfiles } from "../professionals/tables";
@@ -16,8 +14,6 @@ import { reviewActions } from "../review/tables";
 import { shareLinks } from "../sharing/tables";
 import { users } from "../users/tables";
 import { vehicles } from "../vehicles/tables";
-
-export const eraseUserJob = { name: "erase_user", payload: z.object({ userId: z.uuid() }) };
 
 /** The `users` row stays, without personal values, because the other party's history refers to it. */
 async function eraseAccount({ database }: TransactionContext, userId: string): Promise<void> {
@@ -70,22 +66,15 @@ async function erasePhotos(context: AppContext, userId: string): Promise<void> {
   await deleteDocuments(context, eq(documents.ownerId, userId));
 }
 
-async function eraseUser(context: AppContext, userId: string): Promise<void> {
+export async function eraseUser(context: AppContext, userId: string): Promise<void> {
   // The photos go first: after a failure, the retry needs the reports to find them again.
   await erasePhotos(context, userId);
   await runInTransaction(context, async (transaction) => {
     // Erasures run one at a time, because those of a job's two parties change the same rows.
-    await transaction.database.execute(
-      sql`select pg_advisory_xact_lock(hashtext(${eraseUserJob.name}))`,
-    );
+    await transaction.database.execute(sql`select pg_advisory_xact_lock(hashtext('erase_user'))`);
     await eraseAccount(transaction, userId);
     await eraseRequestData(transaction, userId);
     await eraseReportContent(transaction, userId);
     await eraseReviewReasons(transaction, userId);
   });
 }
-
-export const eraseUserHandler = defineJobHandler({
-  job: eraseUserJob,
-  handle: (context, { userId }) => eraseUser(context, userId),
-});

@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from "vitest";
+import { DAY_MS } from "../../src/core/clock";
 import { ERASURE_DELAY_MS } from "../../src/privacy/delete-account";
-import { eraseUserHandler } from "../../src/privacy/erase-user";
+import { eraseUserHandler } from "../../src/privacy/erasure-job";
 import { listStoredFiles } from "../support/documents";
 import {
   createFullHistories,
@@ -127,5 +128,40 @@ describe("the erasure of an account", () => {
       report: { category: REPORT.category, reporter: { name: null } },
       drivenRoute: [],
     });
+  });
+});
+
+describe("the erasure of a party to an open report", () => {
+  it.each([
+    [29 * DAY_MS - 1, REPORT.description],
+    [29 * DAY_MS, null],
+  ])(
+    "%i ms after the reported user's deletion leaves the text %j",
+    async (elapsedMs, description) => {
+      const { driver, professional } = await createReportedJob({ status: "completed" });
+      await professional.delete("/me").expect(204);
+
+      await server.advanceClock(elapsedMs);
+
+      expect((await driver.get("/me/reports")).body.items).toMatchObject([{ description }]);
+    },
+  );
+
+  it("runs within a day of the report's resolution", async () => {
+    const { professional, reviewer, report } = await createReportedJob({ status: "completed" });
+    await eraseAccounts(professional);
+    await resolveReport(reviewer, report.id).expect(200);
+
+    await server.advanceClock(DAY_MS);
+
+    expect(await findStoredValues([String(professional.cpf)])).toEqual([]);
+  });
+
+  it("is not postponed for the reporter", async () => {
+    const { driver } = await createReportedJob({ status: "completed" });
+
+    await eraseAccounts(driver);
+
+    expect(await findStoredValues([String(driver.cpf)])).toEqual([]);
   });
 });
