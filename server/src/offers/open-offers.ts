@@ -17,14 +17,20 @@ interface OfferDraft {
   isInstant: boolean;
 }
 
-/** A closed offer reopens with a new ETA and keeps its id and price. */
+/** A closed offer reopens with the current ETA and payment methods, and keeps its id and price. */
 const upsertOffers = definePreparedQuery("upsert_offers", (database) =>
   database
     .insert(offers)
     .select(selectJsonRows(offers))
     .onConflictDoUpdate({
       target: [offers.requestId, offers.professionalId],
-      set: { status: "open", distanceKm: sql`excluded.distance_km`, etaMin: sql`excluded.eta_min` },
+      set: {
+        status: "open",
+        distanceKm: sql`excluded.distance_km`,
+        etaMin: sql`excluded.eta_min`,
+        acceptsCard: sql`excluded.accepts_card`,
+        acceptsPix: sql`excluded.accepts_pix`,
+      },
     })
     .returning(),
 );

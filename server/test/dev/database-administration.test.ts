@@ -1,5 +1,6 @@
 import { createServer } from "node:net";
-import { describe, expect, it, onTestFinished } from "vitest";
+import pg from "pg";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { createDatabaseIfMissing } from "../../dev/database-administration";
 import { developmentEnvironment } from "../../dev/environment";
 import { listenOnPort } from "../../src/core/http/http-server";
@@ -22,5 +23,15 @@ describe("createDatabaseIfMissing", () => {
     await expect(createDatabaseIfMissing(url.href)).rejects.toThrow(
       /pisca_unknown_role.*DATABASE_URL/,
     );
+  });
+
+  it("says what to install when PostGIS is not among the available extensions", async () => {
+    const query = vi.spyOn(pg.Client.prototype, "query");
+    query.mockImplementationOnce(async () => ({ rowCount: 0 }));
+    onTestFinished(() => query.mockRestore());
+
+    const result = createDatabaseIfMissing(developmentEnvironment.DATABASE_URL);
+
+    await expect(result).rejects.toThrow(/PostGIS extension is not installed.*DATABASE_URL/);
   });
 });

@@ -108,6 +108,20 @@ describe("the other offers after a professional cancels", () => {
     ]);
   });
 
+  it("list the payment methods that the professional accepts now", async () => {
+    const job = await createJobWithClosedOffer();
+    await job.otherProfessional.put("/me/professional/settings", {
+      acceptsCard: false,
+      pixKey: "pix@reboque.example",
+    });
+
+    await postCancelJob(job);
+
+    expect(await listOffers(job.driver, job.request.id)).toMatchObject([
+      { acceptsCard: false, acceptsPix: true },
+    ]);
+  });
+
   it("show the ETA from the professional's new position", async () => {
     const job = await createJobWithClosedOffer();
     await job.otherProfessional.sendPing(moveNorthByRoad(SAO_PAULO, 20));

@@ -47,6 +47,22 @@ describe("POST /requests", () => {
     });
   });
 
+  it.each([
+    { service: "tow", dropoff: DROPOFF },
+    { service: "tire" },
+    { service: "jump" },
+    { service: "fuel" },
+    { service: "locksmith" },
+  ])("accepts a $service request without the optional fields", async (input) => {
+    const { driver, vehicle } = await createDriverWithVehicle();
+
+    const response = await driver
+      .post("/requests", { ...input, vehicleId: vehicle.id, pickup: PICKUP })
+      .set("Idempotency-Key", "key");
+
+    expect(response.status).toBe(201);
+  });
+
   it("keeps the vehicle as it was when it is edited", async () => {
     const { driver, vehicle, request } = await createTestRequest();
 

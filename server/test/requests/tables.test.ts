@@ -30,4 +30,15 @@ describe("the database", () => {
 
     await expect(update).rejects.toMatchObject({ constraint });
   });
+
+  it("refuses two ratings of a request", async () => {
+    const { driver, request } = await createTestJob({ status: "completed" });
+    await driver.put(`/requests/${request.id}/rating`, { stars: 4 }).expect(200);
+
+    const insertion = server.pool.query(`
+      insert into ratings (request_id, professional_id, stars, created_at)
+      select request_id, professional_id, stars, created_at from ratings`);
+
+    await expect(insertion).rejects.toMatchObject({ constraint: "ratings_one_per_request" });
+  });
 });

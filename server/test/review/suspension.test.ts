@@ -57,6 +57,18 @@ describe("POST /review/users/{id}/suspend", () => {
     expect((await getRequest(driver, request.id)).status).toBe(expectedStatus);
   });
 
+  it("lets a professional complete a job that is in service", async () => {
+    const { professional, request } = await createTestJob({ status: "in_service" });
+    await suspendUser(professional);
+
+    const response = await professional.post(`/jobs/${request.id}/status`, {
+      status: "completed",
+      paymentMethod: "cash",
+    });
+
+    expect(response.body.status).toBe("completed");
+  });
+
   it("records one action when repeated", async () => {
     const driver = await createTestDriver();
     await suspendUser(driver);
