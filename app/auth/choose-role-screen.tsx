@@ -54,13 +54,10 @@ export function ChooseRoleScreen(): ReactElement {
         </View>
       }
       footer={
-        <>
-          <Button
-            label={t("common.next")}
-            onPress={() => navigateTo({ name: "ProfileSetup", params: { role: selectedRole } })}
-          />
-          {signOutButton}
-        </>
+        <Button
+          label={t("common.next")}
+          onPress={() => navigateTo({ name: "ProfileSetup", params: { role: selectedRole } })}
+        />
       }
     >
       <Text role="heading" variant="display" className="mt-4">
@@ -80,6 +77,7 @@ export function ChooseRoleScreen(): ReactElement {
           className="min-h-24"
         />
       ))}
+      {signOutButton}
     </Screen>
   );
 }

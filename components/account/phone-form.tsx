@@ -49,7 +49,7 @@ export function PhoneForm({ header, footnote, children }: PhoneFormProps): React
         control={form.control}
         name="phone"
         label={t("auth.phone")}
-        placeholder="(00) 00000-0000"
+        placeholder={t("auth.phonePlaceholder")}
         leading={<Text color="onSurfaceVariant">+55</Text>}
         mask={maskPhone}
         inputMode="tel"

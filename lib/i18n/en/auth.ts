@@ -4,6 +4,7 @@ export const auth: typeof source = {
   headline: "Roadside help,\nat a fixed price.",
   tagline: "24 hours. No insurance, no monthly fee.",
   phone: "Mobile number",
+  phonePlaceholder: "With area code",
   sendCode: "Text me a code",
   consent: "By continuing, you accept:",
   sessionExpired: "Your session has ended. Sign in again to pick up where you left off.",

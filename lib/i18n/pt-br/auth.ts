@@ -2,6 +2,7 @@ export const auth = {
   headline: "Socorro na estrada,\ncom preço fechado.",
   tagline: "24 horas. Sem seguro e sem mensalidade.",
   phone: "Celular com DDD",
+  phonePlaceholder: "DDD e número",
   sendCode: "Receber código por SMS",
   consent: "Ao continuar, você aceita:",
   sessionExpired: "Sua sessão terminou. Entre de novo para continuar de onde parou.",

@@ -1,5 +1,5 @@
 export const errors = {
-  offline: "Sem conexão. Confira o sinal e tente de novo.",
+  offline: "Sem conexão. Confira o sinal.",
   invalid_input: "Confira os dados informados.",
   unauthenticated: "Sua sessão terminou. Entre de novo.",
   code_incorrect: "Código incorreto. Confira o SMS.",
@@ -36,7 +36,7 @@ export const errors = {
   route_too_long: "O guincho vai até 500 km. Escolha um destino mais perto.",
   code_resend_too_soon: "Aguarde 30 segundos para pedir outro código.",
   rate_limited: "Muitas tentativas. Aguarde um pouco e tente de novo.",
-  internal_error: "Algo deu errado do nosso lado. Tente de novo.",
+  internal_error: "Algo deu errado. Tente de novo.",
   sms_unavailable: "Não conseguimos enviar o SMS. Tente de novo.",
   service_unavailable: "O Pisca está fora do ar por um instante. Tente de novo.",
 };
