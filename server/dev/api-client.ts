@@ -42,6 +42,7 @@ export class ApiClient {
     }
 
     const isJson = response.headers.get("Content-Type")?.includes("json");
+    // The caller of a route that sends no JSON states `string` or nothing as `Result`.
     return isJson ? JSON.parse(text) : (text as Result);
   }
 

@@ -1,4 +1,9 @@
 import { calculateStraightLineKm, type Coordinates } from "../../src/core/coordinates";
+import {
+  calculateLengthKm,
+  interpolatePoint,
+  listSegments,
+} from "../../src/routing/geometry/polyline";
 
 /** Returns the position at `fraction` (0 to 1) of the length of the line from `start` through `points`. */
 export function interpolateRoute(
@@ -6,20 +11,11 @@ export function interpolateRoute(
   points: Coordinates[],
   fraction: number,
 ): Coordinates {
-  const segments = points.map((to, index) => {
-    const from = points[index - 1] ?? start;
-    return { from, to, lengthKm: calculateStraightLineKm(from, to) };
-  });
-
-  let remainingKm = fraction * segments.reduce((totalKm, { lengthKm }) => totalKm + lengthKm, 0);
-  for (const { from, to, lengthKm } of segments) {
-    if (remainingKm < lengthKm) {
-      const ratio = remainingKm / lengthKm;
-      return {
-        lat: from.lat + (to.lat - from.lat) * ratio,
-        lng: from.lng + (to.lng - from.lng) * ratio,
-      };
-    }
+  const line = [start, ...points];
+  let remainingKm = fraction * calculateLengthKm(line);
+  for (const segment of listSegments(line)) {
+    const lengthKm = calculateStraightLineKm(...segment);
+    if (remainingKm < lengthKm) return interpolatePoint(segment, remainingKm / lengthKm);
     remainingKm -= lengthKm;
   }
   return points.at(-1) ?? start;

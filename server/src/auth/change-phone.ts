@@ -5,8 +5,8 @@ import { isConstraintViolation } from "../core/database/constraint-violation";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { hashWithSecret } from "../core/hashing";
+import { lockUser } from "../users/locking";
 import { suspendedPhones, type UserRow, users } from "../users/tables";
-import { lockUser } from "../users/users";
 import { consumeVerificationCode } from "./verification-codes";
 
 function createPhoneInUseError(): ApiError {

@@ -5,7 +5,7 @@ import { addMilliseconds, DAY_MS } from "../core/clock";
 import { getSingleRow } from "../core/database/client";
 import { runInTransaction } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
-import { lockUser } from "../users/users";
+import { lockUser } from "../users/locking";
 import { reencodeImage } from "./reencode-image";
 import type { DocumentInput } from "./schemas";
 import { type DocumentRow, documents } from "./tables";

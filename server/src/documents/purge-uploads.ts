@@ -9,7 +9,7 @@ import { documents } from "./tables";
 export const UNATTACHED_UPLOAD_LIFETIME_MS = 7 * DAY_MS;
 
 export const purgeUploadsHandler = defineJobHandler({
-  job: { name: "purge_uploads", payload: z.unknown() },
+  job: { name: "purge_uploads", payload: z.object({}) },
   schedule: "20 * * * *",
   handle: (context) => {
     const cutoffTime = addMilliseconds(context.clock.now(), -UNATTACHED_UPLOAD_LIFETIME_MS);

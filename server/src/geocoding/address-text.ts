@@ -1,7 +1,7 @@
 import type { Coordinates } from "../core/coordinates";
 import { normalizeName } from "../geodata/normalize-name";
 import { getStateName } from "../geodata/states";
-import type { Area } from "./describe-area";
+import type { Area } from "./find-area";
 import type { AddressText } from "./schemas";
 
 /** Gives a label such as "Avenida Paulista, 1000, Bela Vista, São Paulo - SP". */

@@ -1,7 +1,7 @@
 import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
 import { formatAddress, formatCity, formatTypedAddress } from "./address-text";
-import { type Area, findArea } from "./describe-area";
+import { type Area, findArea } from "./find-area";
 import type { AddressText, Place } from "./schemas";
 
 export interface Location extends Coordinates {

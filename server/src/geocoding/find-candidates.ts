@@ -3,7 +3,7 @@ import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
 import { toGeography } from "../core/database/columns";
 import { coverageAreas } from "../coverage/tables";
-import type { Area } from "./describe-area";
+import type { Area } from "./find-area";
 import { buildExactQuery, buildIndexQueries, type IndexQueries } from "./lexemes";
 import type { QueryTerm } from "./query-terms";
 import { type PlaceRow, places } from "./tables";

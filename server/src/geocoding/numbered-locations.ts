@@ -2,7 +2,7 @@
 import { sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
-import { selectContainingArea } from "../coverage/coverage";
+import { selectContainingArea } from "../coverage/containing-area";
 import { interpolatePoint } from "../routing/geometry/polyline";
 import type { Location } from "./build-place";
 import { addresses, kmMarkers } from "./tables";

@@ -2,6 +2,8 @@ import { extractHighwayReferences, HIGHWAY_REFERENCE_PATTERN } from "../geodata/
 
 const POSTCODE_PATTERN = /(?:\bcep\W*)?\b(\d{2})\.?(\d{3})[\s\p{Pd}]?(\d{3})\b/iu;
 const COUNTRY_PATTERN = /[,-]\s*bra[sz]il\W*$/i;
+/** Only at the end of an address, because "BH Shopping" is a name. */
+const BELO_HORIZONTE_PATTERN = /\bbh(?=\W*(mg)?$)/i;
 const KM_PATTERN = /\bkm\W{0,2}(\d{1,4}(?:[.,]\d{1,3})?)\b/i;
 const SEPARATOR_PATTERN = /[,;/(\n]|\s\p{Pd}\s/u;
 
@@ -42,6 +44,7 @@ export function parseAddress(query: string): ParsedAddress {
     .replace(HIGHWAY_REFERENCE_PATTERN, (code) =>
       extractHighwayReferences(code).join().replace("-", ""),
     )
+    .replace(BELO_HORIZONTE_PATTERN, "Belo Horizonte")
     .replace(LEADING_NUMBER_PATTERN, "$2, $1")
     .replace(/[^\S\n]+/g, " ");
   const codes = { postcode, highwayReference };

@@ -5,7 +5,7 @@ import { toGeography } from "../core/database/columns";
 import { toGeometry } from "../geodata/geometry";
 import { roads } from "../geodata/tables";
 import { formatAddress, formatCity, formatCoordinates } from "./address-text";
-import { type Area, findArea } from "./describe-area";
+import { type Area, findArea } from "./find-area";
 import type { AddressText, ReverseGeocodingResult } from "./schemas";
 import { addresses, kmMarkers, places } from "./tables";
 

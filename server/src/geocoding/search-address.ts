@@ -12,6 +12,7 @@ import { searchPostcode } from "./search-postcode";
 import { findStreetType } from "./search-terms";
 
 const MAX_RESULT_COUNT = 8;
+const HIGHWAY_TYPES = ["rodovia", "estrada"];
 
 export interface Search extends ParsedAddress {
   typedText: string;
@@ -22,6 +23,13 @@ export function isStreetAddress({ name, houseNumber, km, highwayReference }: Sea
   return [houseNumber, km, highwayReference, findStreetType(name)].some(
     (part) => part !== undefined,
   );
+}
+
+/** "Bandeirantes km 40" means the highway and not Rua Bandeirantes, unless "rua" is typed. */
+function isPlausibleForKm(candidate: Candidate, { name, km }: Search): boolean {
+  const streetType = findStreetType(candidate.name);
+  if (km === undefined || !streetType) return true;
+  return HIGHWAY_TYPES.includes(streetType) || streetType === findStreetType(name);
 }
 
 function convertCandidate(candidate: Candidate, { houseNumber, km }: Search): Place {
@@ -44,9 +52,11 @@ async function searchByName(
   // "Av. Paulista" and "Paulista, 1000" do not mean the city of Paulista.
   const kinds = isStreetAddress(search) ? "streets" : "all";
   const matches = await matchPlaces(context, `${name} ${areaText}`, { position, kinds });
-  if (matches.length === 0) return [];
+  const candidates = matches
+    .filter((match) => isPlausibleForKm(match, search))
+    .slice(0, MAX_RESULT_COUNT);
+  if (candidates.length === 0) return [];
 
-  const candidates = matches.slice(0, MAX_RESULT_COUNT);
   const ids = candidates.map(({ id }) => id);
   const houses = houseNumber ? await locateHouses(context, ids, houseNumber) : undefined;
 

@@ -11,7 +11,8 @@ import {
   isRefused,
   setInvitationStatus,
 } from "../matching/invitations";
-import { lockRequest, lockUnsuspendedUser } from "../requests/locking";
+import { lockRequest } from "../requests/locking";
+import { lockUnsuspendedUser } from "../users/locking";
 import { closeOpenOffers } from "./close-offers";
 import { openOffers } from "./open-offers";
 import { type OfferRow, offers } from "./tables";

@@ -6,11 +6,12 @@ import { isRecentlySeen, listAvailableProfessionals } from "../matching/availabi
 import { endSearch, isSearchOpen } from "../matching/search";
 import { enqueuePush } from "../push/enqueue-push";
 import { getPartyRequest } from "../requests/find-requests";
-import { lockProfessional, lockRequest } from "../requests/locking";
+import { lockRequest } from "../requests/locking";
 import { isActiveJobStatus } from "../requests/state-machine";
 import type { RequestRow } from "../requests/tables";
 import { applyTransition } from "../requests/transitions";
 import { locationPings } from "../tracking/tables";
+import { lockUserRow } from "../users/locking";
 import { type OfferRow, offers } from "./tables";
 
 class OfferUnavailableError extends ApiError {
@@ -73,7 +74,7 @@ export async function hireOffer(
   if (!offer) throw new OfferUnavailableError();
 
   await runInTransaction(context, async (transaction) => {
-    await lockProfessional(transaction, offer.professionalId);
+    await lockUserRow(transaction, offer.professionalId);
     const request = await lockRequest(transaction, requestId);
     const isHired = isActiveJobStatus(request.status) || request.status === "completed";
     if (isHired && request.professionalId === offer.professionalId) return;

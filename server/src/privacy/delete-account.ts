@@ -8,8 +8,8 @@ import { hashWithSecret } from "../core/hashing";
 import { enqueueJob } from "../core/jobs/define-job";
 import { findActiveRequest } from "../requests/find-requests";
 import { takeOffline } from "../tracking/presence";
+import { lockUser } from "../users/locking";
 import { suspendedPhones, users } from "../users/tables";
-import { lockUser } from "../users/users";
 import { eraseUserJob } from "./erasure-job";
 
 /** Lets a write that passed its access check before the deletion, such as an upload, finish first. */

@@ -1,4 +1,4 @@
-import { eq, inArray, or, sql } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import type { AppContext } from "../context";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
@@ -7,27 +7,22 @@ import { documents } from "../documents/tables";
 import { professionalProfiles } from "../professionals/tables";
 import { matchReportParty } from "../reports/reports";
 import { reports } from "../reports/tables";
-import { eraseRequestData } from "../requests/personal-data";
+import { eraseRequestData } from "../requests/erase-request-data";
+import { matchRequestParty } from "../requests/parties";
 import { requests } from "../requests/tables";
 import { matchReviewSubject } from "../review/review-actions";
 import { reviewActions } from "../review/tables";
-import { shareLinks } from "../sharing/tables";
 import { users } from "../users/tables";
 import { vehicles } from "../vehicles/tables";
 
 /** The `users` row stays, without personal values, because the other party's history refers to it. */
 async function eraseAccount({ database }: TransactionContext, userId: string): Promise<void> {
-  const requestIds = database
-    .select({ id: requests.id })
-    .from(requests)
-    .where(eq(requests.driverId, userId));
   await database
     .update(users)
     .set({ name: null, cpf: null, suspensionReason: null })
     .where(eq(users.id, userId));
   await database.delete(vehicles).where(eq(vehicles.ownerId, userId));
   await database.delete(professionalProfiles).where(eq(professionalProfiles.userId, userId));
-  await database.delete(shareLinks).where(inArray(shareLinks.requestId, requestIds));
 }
 
 /** Free text may name either party, so reports about the user lose it too. Category and outcome stay. */
@@ -40,10 +35,7 @@ async function eraseReportContent({ database }: TransactionContext, userId: stri
 
 async function eraseReviewReasons({ database }: TransactionContext, userId: string): Promise<void> {
   const requestIds = union(
-    database
-      .select({ id: requests.id })
-      .from(requests)
-      .where(or(eq(requests.driverId, userId), eq(requests.professionalId, userId))),
+    database.select({ id: requests.id }).from(requests).where(matchRequestParty(userId)),
     database.select({ id: reports.requestId }).from(reports).where(matchReportParty(userId)),
   );
   await database

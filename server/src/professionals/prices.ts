@@ -2,7 +2,7 @@ import { eq } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { runInTransaction } from "../core/database/transaction";
 import { ValidationError } from "../core/errors";
-import { lockUser } from "../users/users";
+import { lockUser } from "../users/locking";
 import { getProfile } from "./profiles";
 import type { PriceRule, ProfessionalProfile } from "./schemas";
 import { priceRules } from "./tables";

@@ -4,9 +4,9 @@ import { runInTransaction, type TransactionContext } from "../core/database/tran
 import { ApiError, ValidationError } from "../core/errors";
 import { coverageAreas } from "../coverage/tables";
 import { findActiveRequest } from "../requests/find-requests";
-import { lockUnsuspendedUser } from "../requests/locking";
 import { enqueueReviewMail } from "../review/review-mail";
 import { takeOffline } from "../tracking/presence";
+import { lockUnsuspendedUser } from "../users/locking";
 import { listChangedFields, needsReview } from "./application-changes";
 import { saveApplicationDocuments } from "./application-documents";
 import { findProfile, getProfile } from "./profiles";

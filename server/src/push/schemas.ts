@@ -8,7 +8,7 @@ const requestId = z.uuid();
 const priceCents = z.int();
 
 /** No variant holds a name, an address or free text: a push shows on a locked screen. */
-export const pushMessageSchema = z.discriminatedUnion("kind", [
+const pushMessageSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("incoming_request"), requestId, service: serviceSchema, priceCents }),
   z.object({
     kind: z.literal("instant_quote_sent"),

@@ -6,7 +6,7 @@ import { runInTransaction, type TransactionContext } from "../core/database/tran
 import { ApiError } from "../core/errors";
 import { professionalProfiles } from "../professionals/tables";
 import { getPartyRequest } from "../requests/find-requests";
-import { lockProfessional } from "../requests/locking";
+import { lockUserRow } from "../users/locking";
 import type { Rating, RatingInput } from "./schemas";
 import { ratings } from "./tables";
 
@@ -54,7 +54,7 @@ export async function saveRating(
 
   return runInTransaction(context, async (transaction) => {
     const { database, clock } = transaction;
-    await lockProfessional(transaction, professionalId);
+    await lockUserRow(transaction, professionalId);
     const [existing] = await database
       .select()
       .from(ratings)

@@ -13,7 +13,7 @@ import {
 import { attachDocuments } from "../documents/attach-documents";
 import { getPartyRequest } from "../requests/find-requests";
 import { enqueueReviewMail } from "../review/review-mail";
-import { lockUser } from "../users/users";
+import { lockUser } from "../users/locking";
 import type { ReportInput } from "./schemas";
 import { type ReportRow, reports } from "./tables";
 

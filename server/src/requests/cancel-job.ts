@@ -8,8 +8,8 @@ import { offers } from "../offers/tables";
 import { enqueuePush } from "../push/enqueue-push";
 import { assertCancellable } from "./cancellation";
 import { jobCancelledEvent } from "./events";
-import { assertRequestParty } from "./find-requests";
 import { lockRequest } from "./locking";
+import { assertRequestParty } from "./parties";
 import type { RequestRow } from "./tables";
 import { applyTransition } from "./transitions";
 

@@ -10,13 +10,13 @@ import {
   scheduleSearch,
   SEARCH_RADII_KM,
 } from "../matching/search";
+import { lockUnsuspendedUser } from "../users/locking";
 import { type VehicleSnapshot, vehicleSnapshotSchema } from "../vehicles/schemas";
 import { getVehicle } from "../vehicles/vehicles";
 import { ActiveRequestError } from "./find-requests";
 import type { RequestInput } from "./input-schemas";
 import { planTow, resolvePickup, type TowPlan } from "./itinerary";
 import type { RequestLocation } from "./locations";
-import { lockUnsuspendedUser } from "./locking";
 import { type RequestRow, requests, towRoutes } from "./tables";
 import { recordTransition } from "./transitions";
 

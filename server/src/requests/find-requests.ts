@@ -4,6 +4,7 @@ import { definePreparedQuery } from "../core/database/prepared-query";
 import { ApiError, NotFoundError } from "../core/errors";
 import type { VehicleSnapshot } from "../vehicles/schemas";
 import type { RequestLocation } from "./locations";
+import { assertRequestParty } from "./parties";
 import { isActiveJob, isActiveRequest, type RequestRow, requests } from "./tables";
 
 /** A request whose driver still has an account, as the driver of every active request does. */
@@ -11,15 +12,6 @@ export type UnerasedRequest = RequestRow & { vehicle: VehicleSnapshot; pickup: R
 
 export function assertUnerased(request: RequestRow): asserts request is UnerasedRequest {
   if (!request.vehicle || !request.pickup) throw new NotFoundError("Request", request.id);
-}
-
-/** The parties of a request are its driver and its hired professional. */
-export function listPartyIds({ driverId, professionalId }: RequestRow): string[] {
-  return professionalId ? [driverId, professionalId] : [driverId];
-}
-
-export function assertRequestParty(request: RequestRow, userId: string): void {
-  if (!listPartyIds(request).includes(userId)) throw new NotFoundError("Request", request.id);
 }
 
 const selectRequest = definePreparedQuery("select_request", (database) =>

@@ -1,7 +1,7 @@
 import type { AppContext } from "../context";
 import { calculateStraightLineKm, type Coordinates } from "../core/coordinates";
 import { ApiError } from "../core/errors";
-import { type Area, findArea } from "../geocoding/describe-area";
+import { type Area, findArea } from "../geocoding/find-area";
 import type { LocationInput } from "./input-schemas";
 import { type RequestLocation, snapToGrid } from "./locations";
 import type { TowRouteRow } from "./tables";

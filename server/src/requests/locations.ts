@@ -1,8 +1,12 @@
 import { z } from "zod";
-import { type Coordinates, coordinatesSchema } from "../core/coordinates";
+import {
+  type Coordinates,
+  coordinatesSchema,
+  KM_PER_LATITUDE_DEGREE,
+  RADIANS_PER_DEGREE,
+} from "../core/coordinates";
 
 const GRID_CELL_KM = 0.5;
-const KM_PER_LATITUDE_DEGREE = 111.195;
 
 export const approximateLocationSchema = z
   .object({
@@ -26,7 +30,7 @@ function getCellCenter(degrees: number, cellDegrees: number): number {
 export function snapToGrid({ lat, lng }: Coordinates): Coordinates {
   const cellHeightDegrees = GRID_CELL_KM / KM_PER_LATITUDE_DEGREE;
   const snappedLat = getCellCenter(lat, cellHeightDegrees);
-  const cellWidthDegrees = cellHeightDegrees / Math.cos((snappedLat * Math.PI) / 180);
+  const cellWidthDegrees = cellHeightDegrees / Math.cos(snappedLat * RADIANS_PER_DEGREE);
   return { lat: snappedLat, lng: getCellCenter(lng, cellWidthDegrees) };
 }
 

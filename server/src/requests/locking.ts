@@ -9,50 +9,12 @@
  *
  * Matching needs further users after step 2. It never waits for them (tryLockUsers).
  */
-import { eq, inArray, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
-import { ApiError, NotFoundError } from "../core/errors";
-import { users } from "../users/tables";
-import { lockUser } from "../users/users";
-import { assertRequestParty } from "./find-requests";
+import { NotFoundError } from "../core/errors";
+import { assertRequestParty } from "./parties";
 import { type RequestRow, requests } from "./tables";
-
-/** For the acting user, who may have been suspended after the access check. */
-export async function lockUnsuspendedUser(
-  transaction: TransactionContext,
-  userId: string,
-): Promise<void> {
-  const { suspensionReason } = await lockUser(transaction, userId);
-  if (suspensionReason !== null) {
-    throw new ApiError("account_suspended", `User ${userId} is suspended`);
-  }
-}
-
-/** For the professional whom a driver hires or rates, in any account state. */
-export async function lockProfessional(
-  { database }: TransactionContext,
-  professionalId: string,
-): Promise<void> {
-  await database
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, professionalId))
-    .for("no key update");
-}
-
-/** Takes a shared lock on each user whom no other transaction is changing, and returns their ids. */
-export async function tryLockUsers(
-  { database }: TransactionContext,
-  userIds: string[],
-): Promise<string[]> {
-  const lockedUsers = await database
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.id, userIds))
-    .for("share", { skipLocked: true });
-  return lockedUsers.map((user) => user.id);
-}
 
 const selectRequestForUpdate = definePreparedQuery("select_request_for_update", (database) =>
   database

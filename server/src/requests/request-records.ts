@@ -1,5 +1,4 @@
 import { and, eq, sql } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import type { AppContext } from "../context";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import { NotFoundError } from "../core/errors";
@@ -18,13 +17,9 @@ import { type StoredRating, storedRatingFields } from "../ratings/save-rating";
 import { ratings } from "../ratings/tables";
 import { isLastPingOfRequest, type LastPing } from "../tracking/location-pings";
 import { locationPings } from "../tracking/tables";
-import { users } from "../users/tables";
-import { assertRequestParty } from "./find-requests";
+import { assertRequestParty, drivers, professionals } from "./parties";
 import { isActiveJob, type RequestRow, requests, type TowRouteRow, towRoutes } from "./tables";
 import { type TimelineEntry, timelineOfRequest } from "./timeline";
-
-const drivers = alias(users, "drivers");
-const professionals = alias(users, "professionals");
 
 /** A request with its related rows. `price`, `offer` and `profile` are the hired ones. */
 export interface RequestRecords {

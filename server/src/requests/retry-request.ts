@@ -10,9 +10,10 @@ import {
   scheduleSearch,
 } from "../matching/search";
 import { offers } from "../offers/tables";
+import { lockUnsuspendedUser } from "../users/locking";
 import { ActiveRequestError, assertUnerased, findActiveRequest } from "./find-requests";
 import { resolvePickup } from "./itinerary";
-import { lockPartyRequest, lockUnsuspendedUser } from "./locking";
+import { lockPartyRequest } from "./locking";
 import type { RequestRow } from "./tables";
 import { applyTransition } from "./transitions";
 

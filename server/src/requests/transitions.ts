@@ -4,7 +4,7 @@ import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-q
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { requestStatusEvent } from "./events";
-import { listPartyIds } from "./find-requests";
+import { listPartyIds } from "./parties";
 import { canTransition, type TransitionName, TRANSITIONS } from "./state-machine";
 import { type RequestRow, requests, requestTransitions } from "./tables";
 

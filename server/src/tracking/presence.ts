@@ -5,7 +5,7 @@ import { ApiError } from "../core/errors";
 import { closeOpenOffers } from "../offers/close-offers";
 import { offers } from "../offers/tables";
 import { priceRules, professionalProfiles } from "../professionals/tables";
-import { lockUnsuspendedUser } from "../requests/locking";
+import { lockUnsuspendedUser } from "../users/locking";
 import type { Presence, PresenceInput } from "./schemas";
 import { presences } from "./tables";
 

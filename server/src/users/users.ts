@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import { getSingleRow } from "../core/database/client";
 import { definePreparedQuery } from "../core/database/prepared-query";
-import { runInTransaction, type TransactionContext } from "../core/database/transaction";
-import { ApiError, NotFoundError, ValidationError } from "../core/errors";
+import { runInTransaction } from "../core/database/transaction";
+import { ApiError, ValidationError } from "../core/errors";
 import type { Locale } from "../core/validation/common-schemas";
+import { lockUser } from "./locking";
 import type { ProfileInput } from "./schemas";
 import { type UserRow, users } from "./tables";
 
@@ -17,32 +18,6 @@ const selectUser = definePreparedQuery("select_user", (database) =>
 
 export async function getUser({ database }: AppContext, userId: string): Promise<UserRow> {
   return getSingleRow(await selectUser(database, { userId }));
-}
-
-/**
- * Serializes a user's own write with the suspension and deletion of the account.
- * Throws `unauthenticated` when a deletion committed after the access check.
- */
-export async function lockUser({ database }: TransactionContext, userId: string): Promise<UserRow> {
-  const user = getSingleRow(
-    await database.select().from(users).where(eq(users.id, userId)).for("no key update"),
-  );
-  if (user.deletionRequestedAt) throw new ApiError("unauthenticated", `User ${userId} is deleted`);
-  return user;
-}
-
-/** Takes the same lock as lockUser on another user's account. Throws `not_found` when it is deleted. */
-export async function lockExistingUser(
-  { database }: TransactionContext,
-  userId: string,
-): Promise<UserRow> {
-  const [user] = await database
-    .select()
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt)))
-    .for("no key update");
-  if (!user) throw new NotFoundError("User", userId);
-  return user;
 }
 
 export function saveProfile(

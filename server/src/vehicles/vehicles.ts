@@ -5,7 +5,7 @@ import { getSingleRow } from "../core/database/client";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import { runInTransaction } from "../core/database/transaction";
 import { ApiError, NotFoundError, ValidationError } from "../core/errors";
-import { lockUser } from "../users/users";
+import { lockUser } from "../users/locking";
 import type { VehicleInput } from "./schemas";
 import { type VehicleRow, vehicles } from "./tables";
 

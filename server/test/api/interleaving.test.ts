@@ -15,6 +15,7 @@ const RUN_COUNT = Number(process.env.INTERLEAVING_RUN_COUNT ?? 60);
 const stepArbitrary = fc.record({
   action: fc.oneof(
     fc.constantFrom<ActionName>("hire", "hire", "accept", "advanceJob", "cancelJob"),
+    // Object.keys types its result as string[].
     fc.constantFrom(...(Object.keys(ACTIONS) as ActionName[])),
   ),
   driverIndex: fc.constantFrom(0, 1),

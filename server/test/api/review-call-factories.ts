@@ -1,4 +1,5 @@
 import { createPendingApplicant } from "../support/applications";
+import { createReportedJob } from "../support/reports";
 import { createTestJob } from "../support/requests";
 import { createTestDriver } from "../support/users";
 import type { CallFactory } from "./calls";
@@ -10,9 +11,7 @@ function createRecordCallFactory(createRecord: () => Promise<{ id: string }>, bo
 }
 
 async function createReport() {
-  const { driver, request } = await createTestJob();
-  const input = { category: "other", description: "Atraso" };
-  return (await driver.post(`/requests/${request.id}/reports`, input)).body;
+  return (await createReportedJob()).report;
 }
 
 export const reviewCallFactories: Record<string, CallFactory> = {

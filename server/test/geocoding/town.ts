@@ -6,6 +6,8 @@ export const TOWN = [
   createRoad("2,0 2,1", { name: "Avenida Brigadeiro Faria Lima", postal_code: "04538-132" }),
   createRoad("0,0 0,1", { name: "Rua das Flores" }),
   createRoad("0,1 1,1", { name: "Travessa B" }),
+  createRoad("0,1 0,1.5", { name: "Rua Bandeirantes" }),
+  createRoad("0,12 8,12", { highway: "trunk", name: "Rodovia dos Bandeirantes" }),
   // In Campinas.
   createRoad("-41,73 -41,74", { name: "Rua das Flores" }),
   createRoad("-41,73 -42,73", { name: "Rua dos Ipês" }),
@@ -28,5 +30,6 @@ export const TOWN = [
   }),
   createShape("0.6,0.1", { place: "neighbourhood", name: "Vila Aurora" }),
   createShape("0.9,0.03", { amenity: "fuel", brand: "Petrosol" }),
+  createShape("1.02,0.4", { shop: "car_repair", name: "Auto Center Aurora" }),
   createShape("1.02,0.8", { shop: "tyres" }),
 ];

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { findArea } from "../../src/geocoding/describe-area";
+import { findArea } from "../../src/geocoding/find-area";
 import { getSeat, importFiles, writeFixture } from "../support/geodata";
 import { moveNorth } from "../support/locations";
 import { server } from "../support/test-server";

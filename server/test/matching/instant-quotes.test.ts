@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { runInTransaction } from "../../src/core/database/transaction";
-import { lockUser } from "../../src/users/users";
+import { lockUser } from "../../src/users/locking";
 import { createTestProfessional, type ProfessionalOptions } from "../support/professionals";
 import { createTestRequest, listIncomingRequests, listOffers } from "../support/requests";
 import { connectSocket } from "../support/socket-client";

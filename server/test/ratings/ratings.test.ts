@@ -82,7 +82,7 @@ describe("PUT /requests/{id}/rating", () => {
     [{ stars: 6 }, { stars: "too_large" }],
     [{ stars: 4.5 }, { stars: "invalid" }],
     [{ stars: 4, comment: "x".repeat(501) }, { comment: "too_long" }],
-  ])("rejects case %# with a field error", async (input, expectedFields) => {
+  ])("rejects input %# and names the invalid field", async (input, expectedFields) => {
     const { putRating } = await createCompletedJob();
 
     expect((await putRating(input)).body.fields).toEqual(expectedFields);

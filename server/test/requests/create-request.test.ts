@@ -77,7 +77,7 @@ describe("POST /requests", () => {
     [{ service: "wash" }, { service: "invalid" }],
     [{ pickup: { ...PICKUP, lat: 91 } }, { "pickup.lat": "too_large" }],
     [{ pickup: { ...PICKUP, address: " " } }, { "pickup.address": "required" }],
-  ])("rejects case %# with a field error", async (input, expectedFields) => {
+  ])("rejects input %# and names the invalid field", async (input, expectedFields) => {
     const { sendRequest } = await createDriverWithVehicle();
 
     expect(await sendRequest(input)).toMatchObject({

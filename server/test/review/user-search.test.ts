@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { MINUTE_MS } from "../../src/core/clock";
+import { NEWEST_USER_COUNT } from "../../src/review/users/search-users";
 import { createPendingApplicant } from "../support/applications";
 import { server } from "../support/test-server";
 import { createTestDriver, createTestReviewer } from "../support/users";
@@ -19,6 +20,8 @@ describe("GET /review/users", () => {
     "d'avila",
     "davila",
     "concei",
+    "j",
+    "co",
     "(21) 99876-5432",
     "+55 21 99876-5432",
     "021 99876-5432",
@@ -53,12 +56,25 @@ describe("GET /review/users", () => {
     expect(page.items).toHaveLength(1);
   });
 
-  it.each(["%", "_", "\\", "拖车", "joao silva"])("finds nobody for %j", async (query) => {
+  it.each(["%", "_", "\\", "拖车", "joao silva", "oa"])("finds nobody for %j", async (query) => {
     await createTestDriver(JOAO);
 
     const page = await searchUsers({ query });
 
     expect(page.items).toEqual([]);
+  });
+
+  it("finds a user who is older than the newest users that are scanned first", async () => {
+    const user = await createTestDriver(JOAO);
+    await server.advanceClock(MINUTE_MS);
+    await server.pool.query(
+      "insert into users (created_at) select $1 from generate_series(1, $2)",
+      [server.clock.now(), NEWEST_USER_COUNT],
+    );
+
+    const page = await searchUsers({ query: "joao" });
+
+    expect(page.items).toMatchObject([{ id: user.id }]);
   });
 
   it("lists every user without a query", async () => {

@@ -29,14 +29,35 @@ async function runRefresh(page: Page) {
 }
 
 describe("the share page in Chromium", () => {
-  it("shows the ETA, the status, the company and the plate", async () => {
+  it("shows the ETA", async () => {
     const { pagePath } = await createSharedJob({ status: "en_route" });
 
     const page = await openPage(pagePath);
 
     expect(await getHeadline(page)).toBe("Chega em 8 min");
+  });
+
+  it("shows the status", async () => {
+    const { pagePath } = await createSharedJob({ status: "en_route" });
+
+    const page = await openPage(pagePath);
+
     expect(await page.locator("[aria-current=step]").textContent()).toContain("A caminho");
+  });
+
+  it("shows the company", async () => {
+    const { pagePath } = await createSharedJob({ status: "en_route" });
+
+    const page = await openPage(pagePath);
+
     expect(await page.getByRole("heading", { level: 2 }).textContent()).toBe("Guincho Bandeirante");
+  });
+
+  it("shows the plate", async () => {
+    const { pagePath } = await createSharedJob({ status: "en_route" });
+
+    const page = await openPage(pagePath);
+
     expect(await page.getByLabel("Placa GUI2C40").isVisible()).toBe(true);
   });
 

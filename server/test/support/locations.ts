@@ -1,7 +1,5 @@
-import type { Coordinates } from "../../src/core/coordinates";
+import { type Coordinates, KM_PER_LATITUDE_DEGREE } from "../../src/core/coordinates";
 import { ROAD_FACTOR } from "./straight-line-route-calculator";
-
-const KM_PER_LATITUDE_DEGREE = 111.195;
 
 export const SAO_PAULO = { lat: -23.5614, lng: -46.6559 };
 /** Outside the launch states. */

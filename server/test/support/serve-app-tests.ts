@@ -24,7 +24,7 @@ await migrationPool.end();
 const router = Router();
 const server = await startTestServer(databaseUrl, [...previewMiddleware, router]);
 
-// Ticks, jumps and resets all run jobs or remove their rows, so they take turns.
+// Ticks, jumps and resets all run jobs or remove their rows, so they are serialized.
 let lastOperation = Promise.resolve();
 function runExclusively(operation: () => Promise<void>) {
   lastOperation = lastOperation.then(operation);

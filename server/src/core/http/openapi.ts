@@ -82,8 +82,9 @@ export function createOpenApiDocument(api: Required<ApiModule>): object {
     },
     // Without this, an object used in both a request and a response becomes two components.
     {
-      override: ({ jsonSchema }) =>
-        jsonSchema.additionalProperties === false && delete jsonSchema.additionalProperties,
+      override({ jsonSchema }) {
+        if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+      },
     },
   );
 }

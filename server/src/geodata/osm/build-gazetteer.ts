@@ -1,8 +1,8 @@
 // Turns the temporary table osm_features into the tables that search and reverse geocoding read.
 import { eq, sql } from "drizzle-orm";
 import type { Database } from "../../core/database/client";
-import { selectContainingArea } from "../../coverage/coverage";
-import { selectDistrictName } from "../../geocoding/describe-area";
+import { selectContainingArea } from "../../coverage/containing-area";
+import { selectDistrictName } from "../../geocoding/find-area";
 import { insertPlaces, type PlaceInput, rebuildSearchTerms } from "../../geocoding/search-index";
 import { addresses, kmMarkers, places } from "../../geocoding/tables";
 import { readInBatches } from "../read-in-batches";

@@ -1,5 +1,6 @@
 import type { PlaceRow } from "../../geocoding/tables";
 import { extractHighwayReferences } from "../highway-reference";
+import { normalizeName } from "../normalize-name";
 import type { Tags } from "./read-elements";
 
 const DISTRICT_PLACE = /^(borough|suburb|quarter|neighbourhood|village|hamlet)$/;
@@ -35,19 +36,26 @@ function extractKmMarkers(tags: Tags): Feature[] {
   return km === undefined ? [] : [{ kind: "km_marker", name: reference, km }];
 }
 
-/** People search for "posto", while many stations are mapped under their brand alone. */
-function formatFuelStationName(name = "Posto de combustível"): string {
-  return /\bposto\b/i.test(name) ? name : `Posto ${name}`;
+/** People search for "posto" or "oficina", while many businesses are mapped under a brand alone. */
+function formatBusinessName(category: string, name: string): string {
+  return normalizeName(name).split(" ").includes(normalizeName(category))
+    ? name
+    : `${category} ${name}`;
 }
 
 function extractNamedPlaces({ name, brand, place = "", amenity, shop = "" }: Tags): Feature[] {
   if (name && DISTRICT_PLACE.test(place)) return [{ kind: "district", name }];
   if (amenity === "fuel")
-    return [{ kind: "fuel_station", name: formatFuelStationName(name ?? brand) }];
+    return [
+      {
+        kind: "fuel_station",
+        name: formatBusinessName("Posto", name ?? brand ?? "Posto de combustível"),
+      },
+    ];
   if (!REPAIR_SHOP.test(shop)) return [];
 
-  const genericName = shop === "tyres" ? "Borracharia" : "Oficina mecânica";
-  return [{ kind: "repair_shop", name: name ?? brand ?? genericName }];
+  const category = shop === "tyres" ? "Borracharia" : "Oficina";
+  return [{ kind: "repair_shop", name: formatBusinessName(category, name ?? brand ?? category) }];
 }
 
 /** Returns the features of a node, or of a way that is not a road, such as a building. */

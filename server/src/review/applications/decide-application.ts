@@ -5,7 +5,7 @@ import { ApiError } from "../../core/errors";
 import { getProfile } from "../../professionals/profiles";
 import type { ProfessionalProfile } from "../../professionals/schemas";
 import { professionalProfiles } from "../../professionals/tables";
-import { lockExistingUser } from "../../users/users";
+import { lockExistingUser } from "../../users/locking";
 import { notifyDecision } from "../notify-decision";
 import { recordReviewAction } from "../review-actions";
 import { getApplication } from "./applications";

@@ -1,6 +1,6 @@
 import type { TransactionContext } from "../../core/database/transaction";
 import { closeRequestAsReviewer } from "../../requests/cancellation";
-import { listPartyIds } from "../../requests/find-requests";
+import { listPartyIds } from "../../requests/parties";
 import { recordReviewAction } from "../review-actions";
 import { getReviewedJob } from "./jobs";
 import type { ReviewedJob } from "./schemas";

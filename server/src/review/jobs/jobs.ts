@@ -1,15 +1,12 @@
 import { desc, eq, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
 import type { AppContext } from "../../context";
 import { NotFoundError } from "../../core/errors";
+import { drivers, professionals } from "../../requests/parties";
 import { requests } from "../../requests/tables";
-import { type UserRow, users } from "../../users/tables";
+import type { UserRow } from "../../users/tables";
 import type { ReviewedJob } from "./schemas";
 
 const RECENT_JOB_COUNT = 10;
-
-const drivers = alias(users, "drivers");
-const professionals = alias(users, "professionals");
 
 async function listJobs(
   { database }: AppContext,

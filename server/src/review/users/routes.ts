@@ -4,9 +4,9 @@ import { createPageSchema } from "../../core/http/pagination";
 import { idParamsSchema } from "../../core/validation/common-schemas";
 import { reasonInputSchema } from "../schemas";
 import { userDetailSchema, userSearchQuerySchema, userSummarySchema } from "./schemas";
+import { searchUsers } from "./search-users";
 import { reinstateUser, suspendUser } from "./suspension";
 import { getUserDetail } from "./user-detail";
-import { searchUsers } from "./user-summaries";
 
 export const userReviewRoutes: Route[] = [
   defineRoute({

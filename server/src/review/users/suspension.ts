@@ -1,9 +1,9 @@
 import { eq } from "drizzle-orm";
 import type { TransactionContext } from "../../core/database/transaction";
 import { ApiError } from "../../core/errors";
-import { applySuspension } from "../../requests/account-changes";
+import { applySuspension } from "../../requests/apply-suspension";
+import { lockExistingUser } from "../../users/locking";
 import { users } from "../../users/tables";
-import { lockExistingUser } from "../../users/users";
 import { notifyDecision } from "../notify-decision";
 import { recordReviewAction } from "../review-actions";
 

@@ -1,7 +1,9 @@
-import { and, eq, inArray, isNotNull, or } from "drizzle-orm";
+import { and, eq, inArray, isNotNull } from "drizzle-orm";
 import type { TransactionContext } from "../core/database/transaction";
 import { ratings } from "../ratings/tables";
+import { shareLinks } from "../sharing/tables";
 import { locationPings, presences } from "../tracking/tables";
+import { matchRequestParty } from "./parties";
 import { requests, requestTransitions, towRoutes } from "./tables";
 
 async function eraseDriverData({ database }: TransactionContext, userId: string): Promise<void> {
@@ -20,6 +22,7 @@ async function eraseDriverData({ database }: TransactionContext, userId: string)
     })
     .where(isOwnRequest);
   await database.delete(towRoutes).where(inArray(towRoutes.requestId, requestIds));
+  await database.delete(shareLinks).where(inArray(shareLinks.requestId, requestIds));
   // The truck's track leads to the driver's pick-up and drop-off.
   await database.delete(locationPings).where(inArray(locationPings.requestId, requestIds));
   await database
@@ -43,7 +46,7 @@ async function eraseReasons({ database }: TransactionContext, userId: string): P
   const requestIds = database
     .select({ id: requests.id })
     .from(requests)
-    .where(or(eq(requests.driverId, userId), eq(requests.professionalId, userId)));
+    .where(matchRequestParty(userId));
   await database
     .update(requestTransitions)
     .set({ reason: null })

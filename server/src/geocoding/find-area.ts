@@ -1,7 +1,7 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import type { Coordinates } from "../core/coordinates";
-import { selectContainingArea } from "../coverage/coverage";
+import { selectContainingArea } from "../coverage/containing-area";
 import type { City } from "../coverage/schemas";
 import { toGeometry } from "../geodata/geometry";
 import { places } from "./tables";
