@@ -1,1 +1,0 @@
-ALTER TABLE "roads" DROP COLUMN "node_ids";

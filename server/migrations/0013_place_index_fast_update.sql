@@ -1,2 +1,0 @@
-DROP INDEX "places_search_index";--> statement-breakpoint
-CREATE INDEX "places_search_index" ON "places" USING gin ("search_vector") WHERE kind not in ('city', 'district');
