@@ -33,7 +33,7 @@ export function TabBar({ screens, focusedName }: TabBarProps): ReactElement | nu
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={name === focusedName}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5 py-2 active:opacity-60"
+            className="min-h-14 min-w-12 shrink grow items-center justify-center gap-0.5 py-2 active:opacity-60"
             onPress={() => navigationRef.dispatch(TabActions.jumpTo(name))}
           >
             <Icon name={icon} color={color} />

@@ -32,7 +32,6 @@ export function OfferSheet({ offer, onHire, onClose }: OfferSheetProps): ReactEl
         <Button
           label={t("offers.hireForPrice", { price: formatMoney(offer.priceCents) })}
           onPress={() => onHire(offer)}
-          className="mt-2"
         />
       }
     >

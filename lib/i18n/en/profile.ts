@@ -21,7 +21,7 @@ export const profile: typeof source = {
     card: "Debit and credit, on your card machine",
     pix: "Accepted once you enter a key",
     pixKey: "Pix key",
-    pixKeyPlaceholder: "Random, email, phone or CNPJ",
+    pixKeyPlaceholder: "Email, phone, CNPJ…",
     pixKeyHint: "Don't use your CPF. Only the driver who hires you sees the key, during the job.",
   },
   instantQuotes: {
