@@ -1,6 +1,10 @@
 import { and, eq, inArray, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
-import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
+import {
+  createPlaceholders,
+  definePreparedQuery,
+  selectJsonRows,
+} from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { NotFoundError } from "../core/errors";
 import { type OfferRow, offers } from "../offers/tables";
@@ -88,17 +92,19 @@ export async function saveInvitations(
   await insertInvitations(database, { rows: JSON.stringify(rows) });
 }
 
+const updateInvitationStatus = definePreparedQuery("update_invitation_status", (database) =>
+  database
+    .update(invitations)
+    .set(createPlaceholders(["status"]))
+    .where(and(isOfRequest, isOfProfessional)),
+);
+
 export async function setInvitationStatus(
   { database }: TransactionContext,
   { requestId, professionalId }: InvitationKey,
   status: InvitationRow["status"],
 ): Promise<void> {
-  await database
-    .update(invitations)
-    .set({ status })
-    .where(
-      and(eq(invitations.requestId, requestId), eq(invitations.professionalId, professionalId)),
-    );
+  await updateInvitationStatus(database, { requestId, professionalId, status });
 }
 
 export function isInvitationOpen(

@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from "drizzle-orm";
 import { sessions } from "../auth/tables";
 import type { AppContext } from "../context";
+import { defineBatchedQuery } from "../core/database/batched-query";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import { runInTransaction } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
@@ -55,9 +56,23 @@ const selectRecipients = definePreparedQuery("select_push_recipients", (database
     ),
 );
 
+// The worker starts its jobs in bursts, so a burst needs no waiting time to form a batch.
+const selectRecipientsInBatch = defineBatchedQuery(
+  0,
+  async (database, lookups: readonly { userIds: string[]; now: Date }[]) => {
+    const recipients = await selectRecipients(database, {
+      userIds: lookups.flatMap(({ userIds }) => userIds),
+      now: lookups.at(-1)?.now,
+    });
+    return lookups.map(({ userIds }) =>
+      recipients.filter(({ userId }) => userIds.includes(userId)),
+    );
+  },
+);
+
 export function listPushRecipients(
   { database, clock }: AppContext,
   userIds: string[],
 ): Promise<PushRecipient[]> {
-  return selectRecipients(database, { userIds, now: clock.now() });
+  return selectRecipientsInBatch(database, { userIds, now: clock.now() });
 }

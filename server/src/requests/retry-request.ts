@@ -41,11 +41,12 @@ export async function retryRequest(
     assertRetryRadius(request, radiusKm);
     assertUnerased(request);
     if (await findActiveRequest(transaction, driverId)) throw new ActiveRequestError(driverId);
-    const pickup = await resolvePickup(transaction, request.pickup);
+    // Throws when the city has left the coverage since the first search.
+    await resolvePickup(transaction, request.pickup);
     const nextSearch = buildNextSearch(request, transaction.clock.now());
     const retried = await applyTransition(transaction, request, "retry", {
       actor: { role: "driver", userId: driverId },
-      changes: { ...nextSearch, searchRadiusKm: radiusKm, pickup },
+      changes: { ...nextSearch, searchRadiusKm: radiusKm },
     });
 
     // Offers end with an expired search. Kept, they would reopen without their professionals' answer.

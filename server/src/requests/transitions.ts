@@ -1,6 +1,10 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Role } from "../core/access";
-import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
+import {
+  createPlaceholders,
+  definePreparedQuery,
+  selectJsonRows,
+} from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { requestStatusEvent } from "./events";
@@ -18,6 +22,24 @@ interface TransitionCause {
   actor?: TransitionActor;
   reason?: string;
 }
+
+const CHANGEABLE_COLUMNS = [
+  "professionalId",
+  "priceCents",
+  "cancelledBy",
+  "searchNumber",
+  "searchRadiusKm",
+  "searchExpiresAt",
+] as const;
+
+type RequestChanges = Partial<Pick<RequestRow, (typeof CHANGEABLE_COLUMNS)[number]>>;
+
+const updateRequest = definePreparedQuery("update_request", (database) =>
+  database
+    .update(requests)
+    .set(createPlaceholders(["status", "version", "statusChangedAt", ...CHANGEABLE_COLUMNS]))
+    .where(eq(requests.id, sql.placeholder("id"))),
+);
 
 const insertTransitions = definePreparedQuery("insert_request_transitions", (database) =>
   database.insert(requestTransitions).select(selectJsonRows(requestTransitions)),
@@ -46,7 +68,7 @@ export async function applyTransition(
   transaction: TransactionContext,
   request: RequestRow,
   name: TransitionName,
-  { changes, ...cause }: TransitionCause & { changes?: Partial<RequestRow> } = {},
+  { changes, ...cause }: TransitionCause & { changes?: RequestChanges } = {},
 ): Promise<RequestRow> {
   const status = TRANSITIONS[name].to;
   if (!canTransition(request.status, name)) {
@@ -57,10 +79,14 @@ export async function applyTransition(
   }
 
   const { database, clock } = transaction;
-  const values = { ...changes, status, version: request.version + 1, statusChangedAt: clock.now() };
-  await database.update(requests).set(values).where(eq(requests.id, request.id));
-
-  const changedRequest = { ...request, ...values };
+  const changedRequest = {
+    ...request,
+    ...changes,
+    status,
+    version: request.version + 1,
+    statusChangedAt: clock.now(),
+  };
+  await updateRequest(database, changedRequest);
   await recordTransition(transaction, changedRequest, cause);
   return changedRequest;
 }

@@ -1,13 +1,17 @@
+import { LRUCache } from "lru-cache";
 import type pg from "pg";
 import type { Logger } from "pino";
 import { Piscina } from "piscina";
 import { createDatabase } from "../core/database/client";
 import { findLatestImportId } from "./load-routers";
-import type { RouteCalculator } from "./route-calculator";
+import type { RoadRoute, RouteCalculator } from "./route-calculator";
 
 export const IMPORT_POLL_INTERVAL_MS = 10_000;
 /** A route allocates little, and the default of 48 MB only adds to the memory of the process. */
 const YOUNG_GENERATION_SIZE_MB = 8;
+
+/** A ping, both parties' polls and the share page all ask for the same route within seconds. */
+const ROUTE_CACHE_LIMITS = { max: 1000, ttl: 60_000 };
 
 export interface RouteCalculatorOptions {
   pool: pg.Pool;
@@ -59,6 +63,7 @@ export async function startRouteCalculator(
   const { pool, logger } = options;
   const database = createDatabase(pool);
   let worker = await startWorker(options);
+  const routeCache = new LRUCache<string, RoadRoute>(ROUTE_CACHE_LIMITS);
   let pendingReload: Promise<void> | undefined;
 
   async function reloadIfOutdated(): Promise<void> {
@@ -70,6 +75,7 @@ export async function startRouteCalculator(
     const outdatedWorker = worker;
     worker = await startWorker(options);
     await outdatedWorker.close();
+    routeCache.clear();
     logger.info({ importId }, "Road graph reloaded");
   }
 
@@ -80,7 +86,13 @@ export async function startRouteCalculator(
   }, IMPORT_POLL_INTERVAL_MS);
 
   return {
-    calculateRoute: (from, to) => worker.run({ from, to }, { name: "calculateRoute" }),
+    async calculateRoute(from, to) {
+      const key = [from.lat, from.lng, to.lat, to.lng].join();
+      const route =
+        routeCache.get(key) ?? (await worker.run({ from, to }, { name: "calculateRoute" }));
+      routeCache.set(key, route);
+      return route;
+    },
     calculateApproachDistancesKm: (origins, destination) =>
       worker.run({ origins, destination }, { name: "calculateApproachDistancesKm" }),
     async stop() {

@@ -1,12 +1,12 @@
-import DataLoader from "dataloader";
 import { type SQL, sql } from "drizzle-orm";
 import type { Coordinates } from "../core/coordinates";
+import { defineBatchedQuery } from "../core/database/batched-query";
 import type { Database } from "../core/database/client";
 import { isActiveJob } from "../requests/tables";
 import type { TrackedJob } from "./tracking";
 
 /** Pings that arrive within this time share one statement and one commit. */
-const BATCH_WINDOW_MS = 10;
+const BATCH_WINDOW_MS = 20;
 
 interface ReceivedPing {
   professionalId: string;
@@ -14,9 +14,6 @@ interface ReceivedPing {
   measuredAt: Date;
   receivedAt: Date;
 }
-
-/** `load` stores a ping and resolves with the job whose driver must receive it, if any. */
-type PingWriter = DataLoader<ReceivedPing, TrackedJob | undefined>;
 
 function selectLatestPings(pings: readonly ReceivedPing[]): SQL {
   return sql`
@@ -58,16 +55,5 @@ async function writePings(
   return pings.map((_, index) => jobByPingIndex.get(index));
 }
 
-const writerByDatabase = new WeakMap<Database, PingWriter>();
-
-export function getPingWriter(database: Database): PingWriter {
-  let writer = writerByDatabase.get(database);
-  if (!writer) {
-    writer = new DataLoader((pings) => writePings(database, pings), {
-      cache: false,
-      batchScheduleFn: (writeBatch) => setTimeout(writeBatch, BATCH_WINDOW_MS),
-    });
-    writerByDatabase.set(database, writer);
-  }
-  return writer;
-}
+/** Stores a ping and resolves with the job whose driver must receive it, if any. */
+export const writePing = defineBatchedQuery(BATCH_WINDOW_MS, writePings);

@@ -1,6 +1,6 @@
 import type { AppContext } from "../context";
 import { professionalLocationEvent } from "./events";
-import { getPingWriter } from "./ping-writer";
+import { writePing } from "./ping-writer";
 import type { Ping } from "./schemas";
 import { buildTracking } from "./tracking";
 
@@ -20,7 +20,7 @@ export async function recordPing(
 ): Promise<void> {
   const receivedAt = context.clock.now();
   const position = { lat: ping.lat, lng: ping.lng };
-  const job = await getPingWriter(context.database).load({
+  const job = await writePing(context.database, {
     professionalId,
     position,
     measuredAt: getMeasurementTime(ping, receivedAt),

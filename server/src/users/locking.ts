@@ -1,19 +1,24 @@
 // requests/locking.ts states the order in which a transaction takes these locks and the others.
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../core/database/prepared-query";
 import type { TransactionContext } from "../core/database/transaction";
 import { ApiError, NotFoundError } from "../core/errors";
 import { type UserRow, users } from "./tables";
+
+const selectUserForUpdate = definePreparedQuery("select_user_for_update", (database) =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId")))
+    .for("no key update"),
+);
 
 /** Serializes a write with the suspension and deletion of the account, in any account state. */
 export async function lockUserRow(
   { database }: TransactionContext,
   userId: string,
 ): Promise<UserRow> {
-  const [user] = await database
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for("no key update");
+  const [user] = await selectUserForUpdate(database, { userId });
   if (!user) throw new NotFoundError("User", userId);
   return user;
 }

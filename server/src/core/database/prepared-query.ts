@@ -31,6 +31,11 @@ export function definePreparedQuery<Result>(
   };
 }
 
+/** The values of a prepared UPDATE: each column takes the placeholder of its own name. */
+export function createPlaceholders(columnNames: readonly string[]): Record<string, SQL> {
+  return Object.fromEntries(columnNames.map((name) => [name, sql`${sql.placeholder(name)}`]));
+}
+
 /** The source of a prepared INSERT: the placeholder `rows` is a JSON array of complete `table` rows. */
 export function selectJsonRows(table: Table): SQL {
   const definitions = Object.entries(getTableColumns(table)).map(

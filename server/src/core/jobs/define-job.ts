@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { z } from "zod";
 import type { AppContext } from "../../context";
+import { definePreparedQuery } from "../database/prepared-query";
 
 /** A job's name and payload. It is separate from the handler, which may enqueue it again. */
 export interface Job<Payload extends z.ZodType = z.ZodType> {
@@ -23,6 +24,12 @@ export function defineJobHandler<Payload extends z.ZodType>(
   return handler;
 }
 
+const addJob = definePreparedQuery("add_job", (database) =>
+  database.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
+    ${sql.placeholder("name")}, ${sql.placeholder("payload")}::json,
+    run_at => ${sql.placeholder("runAt")}, max_attempts => ${sql.placeholder("maxAttempts")})`),
+);
+
 /** With a TransactionContext, the job exists only if that transaction commits. */
 export async function enqueueJob<Payload extends z.ZodType>(
   { database, clock }: AppContext,
@@ -30,8 +37,6 @@ export async function enqueueJob<Payload extends z.ZodType>(
   payload: z.input<Payload>,
   runAt: Date = clock.now(),
 ): Promise<void> {
-  await database.execute(sql`
-    select 1 from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt}, max_attempts => ${job.maxAttempts ?? null}
-    )`);
+  const { name, maxAttempts = null } = job;
+  await addJob(database, { name, payload: JSON.stringify(payload), runAt, maxAttempts });
 }

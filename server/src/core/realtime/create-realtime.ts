@@ -2,6 +2,7 @@ import type { Server } from "socket.io";
 import type { Realtime } from "./realtime";
 
 const RELAY_EVENT_NAME = "deliveries";
+const RELAY_WINDOW_MS = 50;
 
 interface Delivery {
   userIds: string[];
@@ -13,7 +14,7 @@ interface Delivery {
  * Rooms are named by user id and by session id. An empty room list would address every socket.
  *
  * The adapter's own broadcast delivers locally only after its NOTIFY has returned. Here local
- * sockets are served at once, and the events of one tick reach other instances in one message.
+ * sockets are served at once, and the events of RELAY_WINDOW_MS reach other instances together.
  */
 export function createRealtime(socketServer: Server): Realtime {
   const pendingDeliveries: Delivery[] = [];
@@ -34,7 +35,7 @@ export function createRealtime(socketServer: Server): Realtime {
 
       const delivery = { userIds, eventName: event.name, payload: event.payload.parse(payload) };
       deliverLocally(delivery);
-      if (pendingDeliveries.length === 0) setImmediate(relayPendingDeliveries);
+      if (pendingDeliveries.length === 0) setTimeout(relayPendingDeliveries, RELAY_WINDOW_MS);
       pendingDeliveries.push(delivery);
     },
     disconnectSessions(sessionIds) {
