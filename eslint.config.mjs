@@ -1,6 +1,6 @@
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import typescriptEslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const TOOLING_IMPORTS = {
   regex: "^(@/|(\\.\\.?/)+)(dev|test|bench|scripts)/",
@@ -36,17 +36,22 @@ export default defineConfig(
   { ignores: ["server/**"], extends: [expoConfig] },
   {
     files: ["**/*.{ts,tsx}"],
-    extends: [typescriptEslint.configs.strict],
+    extends: [typescriptConfigs.strict],
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }],
       "@typescript-eslint/no-invalid-void-type": "off",
       "no-nested-ternary": "error",
+      curly: ["error", "multi-line"],
     },
   },
   {
     files: ["test/**", "server/test/**"],
-    rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": "off",
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
   },
   restrictAppLayer(["index.ts", "app/**"], []),
   restrictAppLayer(["components/**"], ["app"]),

@@ -32,12 +32,13 @@ export function RatingSummary({
   count: number;
 }): ReactElement {
   const { t } = useTranslation();
-  if (average === null)
+  if (average === null) {
     return (
       <Text variant="small" color="onSurfaceVariant">
         {t("common.unrated")}
       </Text>
     );
+  }
 
   return (
     <View

@@ -54,7 +54,8 @@ export function useIncomingRequestAlerts(): void {
 
   useRealtimeEvent("request:taken", ({ requestId }) => {
     const hadOffer = requests?.some((request) => request.requestId === requestId && request.offer);
-    if (hadOffer && !isScreenOpen("IncomingRequest"))
+    if (hadOffer && !isScreenOpen("IncomingRequest")) {
       showToast(t("jobs.incoming.closed.notChosen"));
+    }
   });
 }

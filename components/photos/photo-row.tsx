@@ -29,18 +29,20 @@ function UploadStatus({ photo, upload }: Pick<PhotoRowProps, "photo" | "upload">
       </View>
     );
   }
-  if (!upload)
+  if (!upload) {
     return (
       <Text variant="small" color="onSurfaceVariant">
         {t("photos.queued")}
       </Text>
     );
-  if (upload.error)
+  }
+  if (upload.error) {
     return (
       <Text variant="smallStrong" color="error">
         {t("photos.failed")}
       </Text>
     );
+  }
 
   const percent = Math.round(upload.progress * 100);
   return (

@@ -40,8 +40,9 @@ export async function createDatabaseIfMissing(
     databaseUrl,
     "select from pg_available_extensions where name = 'postgis'",
   );
-  if (postgis.rowCount === 0)
+  if (postgis.rowCount === 0) {
     throw new Error(`The PostGIS extension is not installed. ${SETUP_HINT}`);
+  }
 
   const databaseName = getDatabaseName(databaseUrl);
   const existing = await runAdministrativeQuery(

@@ -33,8 +33,9 @@ async function submitApplication(page: Page) {
   await tap(page, "Flatbed", "radio");
   await fillFields(page, { Plate: "RMO5C21" });
   await tap(page, "Continue");
-  for (const label of ["Driver licence", "Vehicle document (CRLV)", "Truck photos"])
+  for (const label of ["Driver licence", "Vehicle document (CRLV)", "Truck photos"]) {
     await uploadPhoto(page, label);
+  }
   await expect(page.getByText("Uploaded")).toHaveCount(3);
   await tap(page, "Continue");
   await tap(page, "Towing", "checkbox");

@@ -42,13 +42,14 @@ async function fulfillFromStubs(route: Route, api: FakeApi) {
 function trackRendering(page: Page) {
   const mapResponses: Promise<unknown>[] = [];
   page.on("request", (request) => {
-    if (request.url().includes("/dev/map"))
+    if (request.url().includes("/dev/map")) {
       mapResponses.push(
         request
           .response()
           .then((response) => response?.body())
           .catch(() => null),
       );
+    }
   });
   return async () => {
     do {
@@ -116,15 +117,17 @@ export async function captureScene(
       (route) => fulfillFromStubs(route, api),
     );
     await page.route(`${apiUrl}/dev/sms*`, (route) => route.fulfill({ status: 404 }));
-    if (!mapServerUrl)
+    if (!mapServerUrl) {
       await page.route(`${apiUrl}/dev/map*`, (route) => route.fulfill({ json: GEOGRAPHY }));
+    }
     // Keeps a development server's hot reload from restarting the scene.
     await page.routeWebSocket(/./, () => undefined);
     await page.goto(previewUrl, { timeout: 180_000 });
     await page.waitForFunction(() => window.preview?.isReady());
     await waitForRendering();
-    if (scene.open)
+    if (scene.open) {
       await page.evaluate((destination) => window.preview.navigateTo(destination), scene.open);
+    }
     if (scene.prepare) await waitForRendering();
     await scene.prepare?.(page);
     await page.mouse.move(0, 0);

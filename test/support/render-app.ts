@@ -54,8 +54,9 @@ function createAdapter(api: FakeApi, deviceClockErrorMs: number): AxiosAdapter {
 
     const headers = { "x-server-time": new Date(Date.now() - deviceClockErrorMs).toISOString() };
     const response = { status: reply.status, statusText: "", data: reply.body, headers, config };
-    if (reply.status >= 400)
+    if (reply.status >= 400) {
       throw new AxiosError("Request failed", undefined, config, undefined, response);
+    }
     return response;
   };
 }
@@ -94,11 +95,12 @@ export async function renderApp({
   jest.setSystemTime(START_TIME + deviceClockErrorMs);
   client.setConfig({ adapter: createAdapter(api, deviceClockErrorMs) });
   realtime.setReachable(device.state.getState().isOnline);
-  if (setup.user)
+  if (setup.user) {
     device.secureStorage.set(
       SESSION_STORAGE_KEY,
       JSON.stringify({ token: "token", user: setup.user }),
     );
+  }
 
   async function runAndSettle(action: () => unknown) {
     await act(async () => action());

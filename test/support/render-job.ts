@@ -31,8 +31,9 @@ export async function renderJob(job: Job, options: RenderOptions = {}) {
   });
   app.realtime.acknowledge = async (name, payload) => {
     // The fake client does not tie the payload's type to the event's name.
-    if (name === "job:status")
+    if (name === "job:status") {
       app.api.stub(createJobStubs(createJob((payload as StatusChange).status)));
+    }
     return { error: null };
   };
   return app;

@@ -149,8 +149,9 @@ export async function createProfessional(
 
 export async function acceptIncomingRequests({ client }: ServerUser) {
   const { data } = await api.listIncomingRequests({ client });
-  for (const { requestId } of data.items)
+  for (const { requestId } of data.items) {
     await api.acceptIncomingRequest({ client, path: { id: requestId } });
+  }
 }
 
 export async function hireFirstOffer({ client }: ServerUser, requestId: string) {

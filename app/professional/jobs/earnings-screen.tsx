@@ -31,8 +31,9 @@ function EarningsList(): ReactElement {
   const { data: earnings, error, refetch } = useEarningsQuery();
   const jobsQuery = useEndedJobsQuery();
   useRefetchOnFocus(refetch);
-  if (!earnings)
+  if (!earnings) {
     return error ? <ErrorState error={error} onRetry={refetch} /> : <EarningsSkeleton />;
+  }
 
   return (
     <PagedList

@@ -80,7 +80,7 @@ export const legal: typeof source = {
       },
       rights: {
         title: "Your rights",
-        body: "In Account you can correct your details, download a copy of everything or delete the account. After deletion we erase your personal data within 30 days. Within that period it is kept while a report about you is under review. Stars stay without author or comment, and so do each job's date, service and amount.",
+        body: "In Account you can correct your details, download a copy of everything or delete the account. After deletion we erase your personal data in minutes or, if a report about you is open, within 30 days. Within that period it is kept while a report about you is under review. Stars stay without author or comment, and so do each job's date, service and amount.",
       },
       suspended: {
         title: "Suspended accounts",

@@ -78,7 +78,7 @@ export const legal = {
       },
       rights: {
         title: "Seus direitos",
-        body: "Em Conta você corrige seus dados, baixa uma cópia de tudo ou exclui a conta. Depois da exclusão, apagamos seus dados pessoais em até 30 dias. Dentro desse prazo, eles são mantidos enquanto houver um relato sobre você em análise. Ficam as estrelas, sem autor nem comentário, e a data, o tipo e o valor dos serviços.",
+        body: "Em Conta você corrige seus dados, baixa uma cópia de tudo ou exclui a conta. Depois da exclusão, apagamos seus dados pessoais em minutos ou, se houver um relato aberto sobre você, em até 30 dias. Dentro desse prazo, eles são mantidos enquanto houver um relato sobre você em análise. Ficam as estrelas, sem autor nem comentário, e a data, o tipo e o valor dos serviços.",
       },
       suspended: {
         title: "Contas suspensas",

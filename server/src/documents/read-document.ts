@@ -13,8 +13,9 @@ async function canReadDocument(
   if (document.ownerId === actor.userId) return true;
   if (actor.isSuspended) return false;
   if (actor.role === "reviewer") return true;
-  if (actor.role !== "driver" || document.kind !== "truck_photo" || !document.isAttached)
+  if (actor.role !== "driver" || document.kind !== "truck_photo" || !document.isAttached) {
     return false;
+  }
 
   const profile = await findProfileSummary(context, document.ownerId);
   return profile?.status === "approved";

@@ -19,10 +19,12 @@ export function formatTypedAddress(typedText: string, area: Area): AddressText {
   const isTyped = (name: string | null): boolean =>
     name !== null && ` ${normalizeName(typedText)} `.includes(` ${normalizeName(name)} `);
 
-  if (isTyped(area.city))
+  if (isTyped(area.city)) {
     return { ...address, label: isTyped(area.state) ? typedText : `${typedText} - ${area.state}` };
-  if (isTyped(area.district))
+  }
+  if (isTyped(area.district)) {
     return { ...address, label: `${typedText}, ${formatCity(area).label}` };
+  }
   return address;
 }
 

@@ -47,8 +47,9 @@ function listSingleEdits(word: string): string[] {
     const [head, tail] = [word.slice(0, index), word.slice(index)];
     edits.add(head + tail.slice(1));
     edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of LETTERS)
+    for (const letter of LETTERS) {
       edits.add(head + letter + tail.slice(1)).add(head + letter + tail);
+    }
   }
   return [...edits].filter((edit) => edit !== word && !isShortWord(edit));
 }

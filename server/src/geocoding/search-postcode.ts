@@ -48,8 +48,9 @@ export async function searchPostcode(
     .orderBy(sql`abs(postcode::int - ${postcode}::int)`, addresses.houseNumber)
     .limit(1);
   if (!address) return searchCapitals(context, prefix, typedText);
-  if (address.postcode !== postcode)
+  if (address.postcode !== postcode) {
     return [await resolvePlace(context, "fallback", typedText, address.location)];
+  }
 
   const title = `${address.street}, ${prefix}-${postcode.slice(PREFIX_LENGTH)}`;
   return [await resolvePlace(context, "postcode", title, address.location)];

@@ -23,8 +23,9 @@ export async function importGeodata(
     for (const filePath of boundaryPaths) {
       const { replacedCount, unknownCodes } = await importBoundaries(transaction, filePath);
       reportProgress(`City boundaries: ${replacedCount} from ${filePath}`);
-      if (unknownCodes.length > 0)
+      if (unknownCodes.length > 0) {
         reportProgress(`Skipped unknown IBGE codes: ${unknownCodes.join(", ")}`);
+      }
     }
     if (osmPaths.length > 0) await importOsm(transaction, osmPaths, reportProgress);
   });

@@ -66,8 +66,9 @@ export async function openOffers(
 
   const allOffers = await listOpenOffers(transaction, request.id);
   const newOffers = allOffers.filter((offer) => rows.some((row) => row.id === offer.id));
-  for (const offer of newOffers)
+  for (const offer of newOffers) {
     transaction.realtime.emit([request.driverId], offerNewEvent, offer);
+  }
 
   const [firstOffer] = newOffers;
   if (firstOffer && newOffers.length === allOffers.length) {

@@ -30,8 +30,9 @@ async function exportDocuments(
 
   return Promise.all(
     rows.map(async (document, index) => {
-      if (!document.isAttached || index >= MAX_EMBEDDED_IMAGE_COUNT)
+      if (!document.isAttached || index >= MAX_EMBEDDED_IMAGE_COUNT) {
         return { ...document, dataUrl: null };
+      }
       const content = await documentStore.read(document.storagePath);
       return { ...document, dataUrl: `data:image/jpeg;base64,${content.toString("base64")}` };
     }),

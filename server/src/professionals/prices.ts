@@ -18,8 +18,9 @@ export function savePrices(
     await lockUser(transaction, professionalId);
     const { services } = await getProfile(transaction, professionalId);
     const invalidIndex = prices.findIndex((price) => !services.includes(price.service));
-    if (invalidIndex >= 0)
+    if (invalidIndex >= 0) {
       throw new ValidationError({ [`prices.${invalidIndex}.service`]: "invalid" });
+    }
 
     await database.delete(priceRules).where(eq(priceRules.professionalId, professionalId));
     if (prices.length > 0) {

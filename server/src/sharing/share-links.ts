@@ -24,8 +24,9 @@ export async function createShareUrl(
   requestId: string,
 ): Promise<string> {
   const { status } = await getPartyRequest(context, driverId, requestId);
-  if (!isActiveJobStatus(status))
+  if (!isActiveJobStatus(status)) {
     throw new ApiError("job_not_active", `Request ${requestId} is ${status}`);
+  }
 
   const id = randomUUID();
   const link = getSingleRow(

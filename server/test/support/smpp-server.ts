@@ -16,8 +16,9 @@ export async function startSmppServer() {
     });
     session.on("submit_sm", (pdu) => {
       messages.push({ destination: pdu.destination_addr, text: pdu.short_message.message });
-      if (provider.submitStatus !== null)
+      if (provider.submitStatus !== null) {
         session.send(pdu.response({ command_status: provider.submitStatus }));
+      }
     });
   });
   const port = await listenOnPort(smppServer, 0, "127.0.0.1");

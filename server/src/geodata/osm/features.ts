@@ -45,13 +45,14 @@ function formatBusinessName(category: string, name: string): string {
 
 function extractNamedPlaces({ name, brand, place = "", amenity, shop = "" }: Tags): Feature[] {
   if (name && DISTRICT_PLACE.test(place)) return [{ kind: "district", name }];
-  if (amenity === "fuel")
+  if (amenity === "fuel") {
     return [
       {
         kind: "fuel_station",
         name: formatBusinessName("Posto", name ?? brand ?? "Posto de combustível"),
       },
     ];
+  }
   if (!REPAIR_SHOP.test(shop)) return [];
 
   const category = shop === "tyres" ? "Borracharia" : "Oficina";

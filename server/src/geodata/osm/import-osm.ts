@@ -44,8 +44,9 @@ async function selectNodes(
         else if (extractPointFeatures(tags).length > 0) refs.forEach((id) => otherNodeIds.push(id));
       }
     }
-    if (roadNodeIds.length === previousRoadNodeCount)
+    if (roadNodeIds.length === previousRoadNodeCount) {
       throw new Error(`${filePath} contains no drivable road`);
+    }
   }
   return new NodeStore(roadNodeIds.build(), otherNodeIds.build());
 }

@@ -15,8 +15,9 @@ export async function suspendUser(
   reason: string,
 ): Promise<void> {
   const { id, suspensionReason } = await lockExistingUser(transaction, userId);
-  if (id === reviewerId)
+  if (id === reviewerId) {
     throw new ApiError("forbidden", `Reviewer ${id} cannot suspend their own account`);
+  }
   if (suspensionReason === reason) return;
 
   await transaction.database

@@ -65,8 +65,9 @@ export function buildEstimateNetwork(geography: BundledGeography): EstimateNetwo
   const settlements = geography.settlements.map(addVertex);
   const connectors = listNeighborPairs(settlements);
   for (const settlement of settlements) {
-    for (const ramp of highwayIndex.listNearestPoints(settlement, 1))
+    for (const ramp of highwayIndex.listNearestPoints(settlement, 1)) {
       connectors.push([settlement, ramp]);
+    }
   }
   for (const [from, to] of connectors) {
     if (coastline.measureOpenWaterKm(coastline.locateShore(from), to) > 0) continue;
