@@ -1,7 +1,8 @@
-import { and, eq, gt, isNotNull, sql } from "drizzle-orm";
+import { eq, isNotNull, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
 import type { Actor } from "../core/access";
 import { addMilliseconds, DAY_MS } from "../core/clock";
+import { defineBatchedQuery } from "../core/database/batched-query";
 import { definePreparedQuery } from "../core/database/prepared-query";
 import { hashToken } from "../core/hashing";
 import { users } from "../users/tables";
@@ -10,9 +11,10 @@ import { sessions } from "./tables";
 
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
-const selectSession = definePreparedQuery("select_session", (database) =>
+const selectSessions = definePreparedQuery("select_sessions", (database) =>
   database
     .select({
+      tokenHash: sessions.tokenHash,
       expiresAt: sessions.expiresAt,
       actor: {
         userId: users.id,
@@ -23,13 +25,14 @@ const selectSession = definePreparedQuery("select_session", (database) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
-        gt(sessions.expiresAt, sql.placeholder("now")),
-      ),
-    ),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder("tokenHashes")})`),
 );
+
+const selectSession = defineBatchedQuery(0, async (database, tokenHashes: readonly string[]) => {
+  const rows = await selectSessions(database, { tokenHashes });
+  const rowByTokenHash = new Map(rows.map((row) => [row.tokenHash, row]));
+  return tokenHashes.map((tokenHash) => rowByTokenHash.get(tokenHash));
+});
 
 /** Resolves a session token to its user and extends the session, at most once a day. */
 export async function authenticateToken(
@@ -37,8 +40,8 @@ export async function authenticateToken(
   token: string,
 ): Promise<Actor | undefined> {
   const now = clock.now();
-  const [session] = await selectSession(database, { tokenHash: hashToken(token), now });
-  if (!session) return undefined;
+  const session = await selectSession(database, hashToken(token));
+  if (!session || session.expiresAt <= now) return undefined;
 
   const { actor } = session;
   const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);

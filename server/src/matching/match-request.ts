@@ -56,6 +56,15 @@ function hasRefused(professionalId: string, history: InvitationWithOffer[]): boo
   );
 }
 
+/** For a request that is not stored yet, and so has no history. */
+export async function findFirstMatches(
+  context: AppContext,
+  request: UnerasedRequest,
+): Promise<Match[]> {
+  const candidates = await selectCandidates(context, request, [], MAX_INVITATIONS_PER_SEARCH);
+  return candidates.length > 0 ? buildMatches(context, request, [], candidates) : [];
+}
+
 /** Notifies eligible professionals until the current search of `request` has reached its limit. */
 export async function matchRequest(context: AppContext, request: RequestRow): Promise<void> {
   assertUnerased(request);

@@ -1,9 +1,12 @@
-import { and, eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { and, eq, sql } from "drizzle-orm";
 import type { AppContext } from "../context";
+import { definePreparedQuery, selectJsonRows } from "../core/database/prepared-query";
 import { runInTransaction, type TransactionContext } from "../core/database/transaction";
 import { ApiError } from "../core/errors";
 import { hashToken } from "../core/hashing";
-import { matchRequest } from "../matching/match-request";
+import { inviteProfessionals } from "../matching/invite-professionals";
+import { findFirstMatches } from "../matching/match-request";
 import {
   calculateSearchDeadline,
   REMATCH_INTERVAL_MS,
@@ -11,13 +14,12 @@ import {
   SEARCH_RADII_KM,
 } from "../matching/search";
 import { lockUnsuspendedUser } from "../users/locking";
-import { type VehicleSnapshot, vehicleSnapshotSchema } from "../vehicles/schemas";
+import { vehicleSnapshotSchema } from "../vehicles/schemas";
 import { getVehicle } from "../vehicles/vehicles";
-import { ActiveRequestError } from "./find-requests";
+import { ActiveRequestError, type UnerasedRequest } from "./find-requests";
 import type { RequestInput } from "./input-schemas";
-import { planTow, resolvePickup, type TowPlan } from "./itinerary";
-import type { RequestLocation } from "./locations";
-import { type RequestRow, requests, towRoutes } from "./tables";
+import { planTow, resolvePickup } from "./itinerary";
+import { requests, type TowRouteRow, towRoutes } from "./tables";
 import { recordTransition } from "./transitions";
 
 interface Submission {
@@ -26,102 +28,120 @@ interface Submission {
   input: RequestInput;
 }
 
-interface ResolvedDetails {
-  vehicle: VehicleSnapshot;
-  pickup: RequestLocation;
-  tow: TowPlan | null;
+interface NewRequest {
+  request: UnerasedRequest;
+  towRoute: TowRouteRow | null;
 }
+
+const selectSubmittedRequest = definePreparedQuery("select_submitted_request", (database) =>
+  database
+    .select({ id: requests.id, inputHash: requests.inputHash })
+    .from(requests)
+    .where(
+      and(
+        eq(requests.driverId, sql.placeholder("driverId")),
+        eq(requests.idempotencyKey, sql.placeholder("idempotencyKey")),
+      ),
+    ),
+);
+
+const insertRequests = definePreparedQuery("insert_requests", (database) =>
+  database.insert(requests).select(selectJsonRows(requests)).onConflictDoNothing(),
+);
 
 function hashInput(input: RequestInput): string {
   return hashToken(JSON.stringify(input));
 }
 
-async function findSubmittedRequest(
+async function findSubmittedRequestId(
   { database }: AppContext,
   { driverId, idempotencyKey, input }: Submission,
-): Promise<RequestRow | undefined> {
-  const [request] = await database
-    .select()
-    .from(requests)
-    .where(and(eq(requests.driverId, driverId), eq(requests.idempotencyKey, idempotencyKey)));
+): Promise<string | undefined> {
+  const [request] = await selectSubmittedRequest(database, { driverId, idempotencyKey });
   if (request && request.inputHash !== hashInput(input)) {
     throw new ApiError(
       "idempotency_key_reused",
       `Idempotency-Key belongs to request ${request.id}, which has a different body`,
     );
   }
-  return request;
+  return request?.id;
 }
 
-async function resolveDetails(
+async function buildNewRequest(
   context: AppContext,
-  { driverId, input }: Submission,
-): Promise<ResolvedDetails> {
+  { driverId, idempotencyKey, input }: Submission,
+): Promise<NewRequest> {
   const dropoff = input.service === "tow" ? input.dropoff : null;
   const [vehicle, pickup] = await Promise.all([
     getVehicle(context, driverId, input.vehicleId),
     resolvePickup(context, input.pickup),
   ]);
   const tow = dropoff ? await planTow(context, pickup, dropoff) : null;
-  return { vehicle: vehicleSnapshotSchema.parse(vehicle), pickup, tow };
+
+  const now = context.clock.now();
+  const request: UnerasedRequest = {
+    id: randomUUID(),
+    driverId,
+    idempotencyKey,
+    inputHash: hashInput(input),
+    service: input.service,
+    vehicleId: input.vehicleId,
+    vehicle: vehicleSnapshotSchema.parse(vehicle),
+    pickup,
+    dropoff: tow?.dropoff ?? null,
+    routeKm: tow?.route.distanceKm ?? null,
+    rolls: input.service === "tow" ? (input.rolls ?? null) : null,
+    wheelPosition: input.service === "tire" ? (input.wheelPosition ?? null) : null,
+    notes: input.notes || null,
+    status: "searching",
+    version: 1,
+    searchNumber: 1,
+    searchRadiusKm: SEARCH_RADII_KM[0],
+    searchExpiresAt: calculateSearchDeadline(now),
+    professionalId: null,
+    priceCents: null,
+    cancelledBy: null,
+    createdAt: now,
+    statusChangedAt: now,
+  };
+  return { request, towRoute: tow && { ...tow, requestId: request.id } };
 }
 
-/** Inserts nothing when the driver has an active request or has used the idempotency key. */
+/** Returns false when the driver has an active request or has used the idempotency key. */
 async function insertRequest(
   transaction: TransactionContext,
-  { driverId, idempotencyKey, input }: Submission,
-  { vehicle, pickup, tow }: ResolvedDetails,
-): Promise<RequestRow | undefined> {
-  const { database, clock } = transaction;
-  const now = clock.now();
-  const [request] = await database
-    .insert(requests)
-    .values({
-      driverId,
-      idempotencyKey,
-      inputHash: hashInput(input),
-      service: input.service,
-      vehicleId: input.vehicleId,
-      vehicle,
-      pickup,
-      dropoff: tow?.dropoff,
-      routeKm: tow?.route.distanceKm,
-      rolls: input.service === "tow" ? input.rolls : null,
-      wheelPosition: input.service === "tire" ? input.wheelPosition : null,
-      notes: input.notes || null,
-      status: "searching",
-      searchRadiusKm: SEARCH_RADII_KM[0],
-      searchExpiresAt: calculateSearchDeadline(now),
-      createdAt: now,
-      statusChangedAt: now,
-    })
-    .onConflictDoNothing()
-    .returning();
-  if (!request) return undefined;
+  { request, towRoute }: NewRequest,
+): Promise<boolean> {
+  const { database } = transaction;
+  const { rowCount } = await insertRequests(database, { rows: JSON.stringify([request]) });
+  if (rowCount === 0) return false;
 
-  if (tow) await database.insert(towRoutes).values({ ...tow, requestId: request.id });
-  await recordTransition(transaction, request, { actor: { role: "driver", userId: driverId } });
+  if (towRoute) await database.insert(towRoutes).values(towRoute);
+  await recordTransition(transaction, request, {
+    actor: { role: "driver", userId: request.driverId },
+  });
   await scheduleSearch(transaction, request, REMATCH_INTERVAL_MS);
-  return request;
+  return true;
 }
 
 /** Returns the request's id. A repeated submission returns the id of the first. */
 export async function createRequest(context: AppContext, submission: Submission): Promise<string> {
   // A repetition succeeds even when the vehicle or the coverage has changed since.
-  const earlierRequest = await findSubmittedRequest(context, submission);
-  if (earlierRequest) return earlierRequest.id;
+  const earlierId = await findSubmittedRequestId(context, submission);
+  if (earlierId) return earlierId;
 
-  const details = await resolveDetails(context, submission);
-  const request = await runInTransaction(context, async (transaction) => {
+  const newRequest = await buildNewRequest(context, submission);
+  const matches = await findFirstMatches(context, newRequest.request);
+  return runInTransaction(context, async (transaction) => {
     await lockUnsuspendedUser(transaction, submission.driverId);
-    return insertRequest(transaction, submission, details);
-  });
-  if (!request) {
-    const concurrentRequest = await findSubmittedRequest(context, submission);
-    if (concurrentRequest) return concurrentRequest.id;
-    throw new ActiveRequestError(submission.driverId);
-  }
+    const isInserted = await insertRequest(transaction, newRequest);
+    if (!isInserted) {
+      const concurrentId = await findSubmittedRequestId(transaction, submission);
+      if (concurrentId) return concurrentId;
+      throw new ActiveRequestError(submission.driverId);
+    }
 
-  await matchRequest(context, request);
-  return request.id;
+    if (matches.length > 0) await inviteProfessionals(transaction, newRequest, matches);
+    return newRequest.request.id;
+  });
 }

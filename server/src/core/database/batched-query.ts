@@ -3,6 +3,7 @@ import type { Database } from "./client";
 
 /**
  * For a query that runs many times a second: the calls of `windowMs` share one statement.
+ * With 0, those of one turn of the event loop do.
  * `runBatch` returns one result for each input, in the same order.
  */
 export function defineBatchedQuery<Input, Result>(
@@ -16,7 +17,8 @@ export function defineBatchedQuery<Input, Result>(
       loaderByDatabase.get(database) ??
       new DataLoader<Input, Result>((inputs) => runBatch(database, inputs), {
         cache: false,
-        batchScheduleFn: (dispatchBatch) => setTimeout(dispatchBatch, windowMs),
+        batchScheduleFn: (dispatchBatch) =>
+          windowMs > 0 ? setTimeout(dispatchBatch, windowMs) : setImmediate(dispatchBatch),
       });
     loaderByDatabase.set(database, loader);
     return loader.load(input);
